@@ -1,0 +1,4 @@
+components:
+  schemas:
+    HomeAssets:
+      type: object

@@ -1,0 +1,4 @@
+components:
+  schemas:
+    HomeCorrections:
+      type: object

@@ -1,0 +1,4 @@
+components:
+  schemas:
+    HomeNotifications:
+      type: object

@@ -1,0 +1,4 @@
+components:
+  schemas:
+    HomeProjects:
+      type: object

@@ -1,0 +1,15 @@
+// Package attendance turns scans into work sessions.
+package attendance
+
+import (
+	"shiftyard/server/internal/database"
+	"shiftyard/server/internal/feature"
+)
+
+// Handler implements the attendance operations.
+type Handler struct{ store *database.Store }
+
+// NewHandler returns a Handler.
+func NewHandler(dependencies feature.Dependencies) *Handler {
+	return &Handler{store: dependencies.Store}
+}

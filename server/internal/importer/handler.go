@@ -1,0 +1,15 @@
+// Package importer imports customers, materials and assets from spreadsheets.
+package importer
+
+import (
+	"shiftyard/server/internal/database"
+	"shiftyard/server/internal/feature"
+)
+
+// Handler implements the importer operations.
+type Handler struct{ store *database.Store }
+
+// NewHandler returns a Handler.
+func NewHandler(dependencies feature.Dependencies) *Handler {
+	return &Handler{store: dependencies.Store}
+}

@@ -1,0 +1,14 @@
+package notification
+
+import (
+	"shiftyard/server/internal/database"
+	"shiftyard/server/internal/feature"
+)
+
+// Handler implements the notification operations.
+type Handler struct{ store *database.Store }
+
+// NewHandler returns a Handler.
+func NewHandler(dependencies feature.Dependencies) *Handler {
+	return &Handler{store: dependencies.Store}
+}

@@ -1,0 +1,15 @@
+// Package report computes reports and project costs.
+package report
+
+import (
+	"shiftyard/server/internal/database"
+	"shiftyard/server/internal/feature"
+)
+
+// Handler implements the report operations.
+type Handler struct{ store *database.Store }
+
+// NewHandler returns a Handler.
+func NewHandler(dependencies feature.Dependencies) *Handler {
+	return &Handler{store: dependencies.Store}
+}
