@@ -39,6 +39,122 @@ paths:
       security: []
       responses:
         '101': {description: Switched to WebSocket}
+  /auth/signup:
+    post:
+      operationId: signUp
+      summary: Create an account, with a new company or with an invite code
+      x-public: true
+      security: []
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/SignUpInput'}}}
+      responses:
+        '201':
+          description: Signed in as the new member
+          content: {application/json: {schema: {$ref: '#/components/schemas/AuthSession'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /auth/login:
+    post:
+      operationId: signIn
+      summary: Sign in with an e-mail address and a password
+      x-public: true
+      security: []
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/SignInInput'}}}
+      responses:
+        '200':
+          description: Signed in
+          content: {application/json: {schema: {$ref: '#/components/schemas/AuthSession'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /auth/refresh:
+    post:
+      operationId: refreshAuthSession
+      summary: Exchange a refresh token for new tokens
+      description: >-
+        The request can be repeated until a token that it issued has been used. After that, the old token counts as stolen, and sending it ends the auth session.
+      x-public: true
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/RefreshTokenInput'}}
+      responses:
+        '200':
+          description: The new tokens
+          content: {application/json: {schema: {$ref: '#/components/schemas/AuthSession'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /auth/logout:
+    post:
+      operationId: signOut
+      summary: End the auth session of a refresh token
+      x-public: true
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/RefreshTokenInput'}}
+      responses:
+        '204': {description: 'The token is no longer valid, or never was'}
+        default: {$ref: '#/components/responses/Error'}
+  /auth/forgot-password:
+    post:
+      operationId: requestPasswordReset
+      summary: E-mail a reset code
+      description: The answer is the same whether or not the address has an account.
+      x-public: true
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/ForgotPasswordInput'}}
+      responses:
+        '202':
+          description: Accepted
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/ForgotPasswordResult'}}
+        default: {$ref: '#/components/responses/Error'}
+  /auth/reset-password:
+    post:
+      operationId: resetPassword
+      summary: Set a new password with a reset code, and end every other auth session
+      x-public: true
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/ResetPasswordInput'}}
+      responses:
+        '200':
+          description: Signed in
+          content: {application/json: {schema: {$ref: '#/components/schemas/AuthSession'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /me/password:
+    post:
+      operationId: changePassword
+      summary: Change the caller's password, and end their other auth sessions
+      x-roles: [admin, manager, employee]
+      x-module: []
+      requestBody:
+        required: true
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/ChangePasswordInput'}}
+      responses:
+        '204': {description: Changed}
+        default: {$ref: '#/components/responses/Error'}
+  /members/{id}/reset-codes:
+    post:
+      operationId: createResetCode
+      summary: Issue a password reset code for the admin to pass on
+      x-roles: [admin]
+      x-module: []
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '201':
+          description: The code, which cannot be read again
+          content: {application/json: {schema: {$ref: '#/components/schemas/ResetCode'}}}
+        default: {$ref: '#/components/responses/Error'}
   /me:
     get:
       operationId: getMe
@@ -49,6 +165,33 @@ paths:
         '200':
           description: The member and the company
           content: {application/json: {schema: {$ref: '#/components/schemas/Me'}}}
+        default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: updateMe
+      summary: Change the caller's name
+      x-roles: [admin, manager, employee]
+      x-module: []
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/ProfileUpdate'}}}
+      responses:
+        '200':
+          description: The member
+          content: {application/json: {schema: {$ref: '#/components/schemas/Member'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /company:
+    patch:
+      operationId: updateCompany
+      summary: Change the company's settings or module switches
+      x-roles: [admin]
+      x-module: []
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/CompanyUpdate'}}}
+      responses:
+        '200':
+          description: The company
+          content: {application/json: {schema: {$ref: '#/components/schemas/Company'}}}
         default: {$ref: '#/components/responses/Error'}
   /customers:
     get:
@@ -252,6 +395,60 @@ paths:
           description: One section for each module that is on and concerns the caller
           content: {application/json: {schema: {$ref: '#/components/schemas/Home'}}}
         default: {$ref: '#/components/responses/Error'}
+  /invites:
+    get:
+      operationId: listInvites
+      summary: The invites that can still be redeemed, newest first
+      x-roles: [admin]
+      x-module: []
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Since'
+      responses:
+        '200':
+          description: A page of invites
+          content: {application/json: {schema: {$ref: '#/components/schemas/InviteList'}}}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createInvite
+      summary: Issue a code that one person can redeem within 7 days
+      x-roles: [admin]
+      x-module: []
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/InviteInput'}}}
+      responses:
+        '201':
+          description: The invite
+          content: {application/json: {schema: {$ref: '#/components/schemas/Invite'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /invites/{id}:
+    delete:
+      operationId: revokeInvite
+      summary: Revoke an invite that has not been redeemed
+      x-roles: [admin]
+      x-module: []
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '204': {description: Revoked}
+        default: {$ref: '#/components/responses/Error'}
+  /invite-batches:
+    post:
+      operationId: createInviteBatch
+      summary: Issue a code for each e-mail address in a pasted text
+      description: An address with an unredeemed invite keeps its code, and gets 7 more days.
+      x-roles: [admin]
+      x-module: []
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/InviteBatchInput'}}}
+      responses:
+        '201':
+          description: The invites, in the order of the text
+          content: {application/json: {schema: {$ref: '#/components/schemas/InviteBatch'}}}
+        default: {$ref: '#/components/responses/Error'}
   /members:
     get:
       operationId: listMembers
@@ -266,6 +463,91 @@ paths:
         '200':
           description: A page of members
           content: {application/json: {schema: {$ref: '#/components/schemas/MemberList'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /members/{id}:
+    patch:
+      operationId: updateMember
+      summary: Rename a member, change their role, or deactivate them
+      description: The last active admin cannot be demoted or deactivated (422 `last_admin`).
+      x-roles: [admin]
+      x-module: []
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/MemberUpdate'}}}
+      responses:
+        '200':
+          description: The member
+          content: {application/json: {schema: {$ref: '#/components/schemas/Member'}}}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: eraseMember
+      summary: Erase a member's personal data, and keep their hours, days and quantities
+      x-roles: [admin]
+      x-module: []
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '204': {description: Erased}
+        default: {$ref: '#/components/responses/Error'}
+  /members/{id}/export:
+    get:
+      operationId: exportMember
+      summary: Every record that refers to a member
+      description: An admin may export anyone; other members only themselves.
+      x-roles: [admin, manager, employee]
+      x-module: []
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The member's data
+          content: {application/json: {schema: {$ref: '#/components/schemas/MemberExport'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /me/erasure-request:
+    post:
+      operationId: requestErasure
+      summary: Ask the admins to erase the caller's account
+      x-roles: [admin, manager, employee]
+      x-module: []
+      responses:
+        '200':
+          description: The member
+          content: {application/json: {schema: {$ref: '#/components/schemas/Member'}}}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: withdrawErasureRequest
+      summary: Withdraw the caller's request for erasure
+      x-roles: [admin, manager, employee]
+      x-module: []
+      responses:
+        '200':
+          description: The member
+          content: {application/json: {schema: {$ref: '#/components/schemas/Member'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /audit-logs:
+    get:
+      operationId: listAuditLogs
+      summary: Who changed what, newest first
+      description: Entries never change, and an offline cache does not keep them, so there is no `since`.
+      x-roles: [admin]
+      x-module: []
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - name: memberId
+          in: query
+          description: Only what this member did
+          schema: {type: string, format: uuid}
+        - name: to
+          in: query
+          description: Only entries on or before this day
+          schema: {$ref: '#/components/schemas/Date'}
+      responses:
+        '200':
+          description: A page of entries
+          content: {application/json: {schema: {$ref: '#/components/schemas/AuditLogList'}}}
         default: {$ref: '#/components/responses/Error'}
 components:
   securitySchemes:
@@ -366,6 +648,93 @@ components:
       type: object
     HomeAttendance:
       type: object
+    AccountEmail: {type: string, minLength: 1, maxLength: 254, x-binding: address}
+    NewPassword:
+      type: string
+      description: At most 72 bytes of UTF-8
+      minLength: 8
+      maxLength: 72
+    AccessCode:
+      type: string
+      description: An invite or reset code. Letter case, spaces and hyphens are ignored
+      minLength: 1
+      maxLength: 40
+    SignUpInput:
+      type: object
+      description: Needs exactly one of `companyName` and `inviteCode`
+      required: [email, password]
+      properties:
+        email: {$ref: '#/components/schemas/AccountEmail'}
+        password: {$ref: '#/components/schemas/NewPassword'}
+        name: {$ref: '#/components/schemas/Name'}
+        companyName: {$ref: '#/components/schemas/Name'}
+        inviteCode: {$ref: '#/components/schemas/AccessCode'}
+        timeZone: {$ref: '#/components/schemas/TimeZone'}
+        currency: {$ref: '#/components/schemas/Currency'}
+    SignInInput:
+      type: object
+      required: [email, password]
+      properties:
+        email: {$ref: '#/components/schemas/AccountEmail'}
+        password: {type: string, maxLength: 200}
+    RefreshTokenInput:
+      type: object
+      required: [refreshToken]
+      properties:
+        refreshToken: {type: string, maxLength: 200}
+    ForgotPasswordInput:
+      type: object
+      required: [email]
+      properties:
+        email: {$ref: '#/components/schemas/AccountEmail'}
+    ForgotPasswordResult:
+      type: object
+      required: [isEmailEnabled]
+      properties:
+        isEmailEnabled:
+          type: boolean
+          description: If false, nothing was sent, and an admin must issue the code
+    ResetPasswordInput:
+      type: object
+      required: [email, code, newPassword]
+      properties:
+        email: {$ref: '#/components/schemas/AccountEmail'}
+        code: {$ref: '#/components/schemas/AccessCode'}
+        newPassword: {$ref: '#/components/schemas/NewPassword'}
+    ChangePasswordInput:
+      type: object
+      required: [currentPassword, newPassword]
+      properties:
+        currentPassword: {type: string, maxLength: 200}
+        newPassword: {$ref: '#/components/schemas/NewPassword'}
+    ResetCode:
+      type: object
+      required: [code, expiresAt]
+      properties:
+        code: {type: string}
+        expiresAt: {type: string, format: date-time}
+    AuthSession:
+      type: object
+      required: [accessToken, refreshToken, member, company]
+      properties:
+        accessToken: {type: string}
+        refreshToken: {type: string}
+        member: {$ref: '#/components/schemas/Member'}
+        company: {$ref: '#/components/schemas/Company'}
+    TimeZone: {type: string, description: An IANA name, maxLength: 64, x-binding: timezone}
+    Currency: {type: string, description: An ISO 4217 code, x-binding: iso4217}
+    CompanyUpdate:
+      type: object
+      properties:
+        name: {$ref: '#/components/schemas/Name'}
+        modules:
+          type: array
+          description: Every module that is to be on
+          maxItems: 20
+          items: {$ref: '#/components/schemas/Module'}
+        timeZone: {$ref: '#/components/schemas/TimeZone'}
+        currency: {$ref: '#/components/schemas/Currency'}
+        leaveDaysPerYear: {type: integer, minimum: 0, maximum: 366}
     Me:
       type: object
       required: [member, company]
@@ -553,8 +922,64 @@ components:
         hasProject: {type: boolean}
     HomeInventory:
       type: object
+    InviteInput:
+      type: object
+      required: [role]
+      properties:
+        id: {type: string, format: uuid}
+        role: {$ref: '#/components/schemas/Role'}
+    InviteBatchInput:
+      type: object
+      required: [role, addresses]
+      properties:
+        role: {$ref: '#/components/schemas/Role'}
+        addresses:
+          type: string
+          description: At most 200 addresses. Names and separators around them are ignored
+          minLength: 1
+          maxLength: 50000
+    Invite:
+      type: object
+      required: [id, code, role, email, expiresAt, usedBy, updatedAt]
+      properties:
+        id: {type: string, format: uuid}
+        code: {type: string}
+        role: {$ref: '#/components/schemas/Role'}
+        email: {type: string, nullable: true}
+        expiresAt: {type: string, format: date-time}
+        usedBy: {type: string, format: uuid, nullable: true}
+        updatedAt: {type: string, format: date-time}
+    InviteList:
+      type: object
+      required: [items, nextCursor, deletedIds, syncedAt]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Invite'}}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
+        deletedIds: {$ref: '#/components/schemas/DeletedIDs'}
+        syncedAt: {type: string, format: date-time}
+    InviteBatch:
+      type: object
+      required: [invites, memberAddresses, isEmailEnabled]
+      properties:
+        invites: {type: array, items: {$ref: '#/components/schemas/Invite'}}
+        memberAddresses:
+          type: array
+          description: The addresses that got no invite, because they belong to members
+          items: {type: string}
+        isEmailEnabled: {type: boolean, description: Whether each code is sent by e-mail}
     HomeLeave:
       type: object
+    MemberUpdate:
+      type: object
+      properties:
+        name: {$ref: '#/components/schemas/Name'}
+        role: {$ref: '#/components/schemas/Role'}
+        active: {type: boolean}
+    ProfileUpdate:
+      type: object
+      required: [name]
+      properties:
+        name: {$ref: '#/components/schemas/Name'}
     Member:
       type: object
       required: [id, name, role, active, updatedAt]
@@ -564,6 +989,11 @@ components:
         role: {$ref: '#/components/schemas/Role'}
         active: {type: boolean}
         email: {type: string, description: Only for the member and for admins}
+        erasedAt: {type: string, format: date-time, description: Only for an erased member}
+        erasureRequestedAt:
+          type: string
+          format: date-time
+          description: When they asked for erasure. Only for the member and for admins
         points: {type: integer, description: Only for the member and for admins}
         updatedAt: {type: string, format: date-time}
     MemberList:
@@ -576,6 +1006,35 @@ components:
         syncedAt: {type: string, format: date-time}
     HomeNotifications:
       type: object
+    MemberExport:
+      type: object
+      required: [exportedAt, companyName, member, records]
+      properties:
+        exportedAt: {type: string, format: date-time}
+        companyName: {type: string}
+        member: {$ref: '#/components/schemas/Member'}
+        records:
+          type: object
+          description: The rows of each kind of record, such as `workSessions`
+          additionalProperties: {type: array, items: {type: object}}
+    AuditLog:
+      type: object
+      required: [id, memberId, action, entity, entityId, at]
+      properties:
+        id: {type: string, format: uuid}
+        memberId: {type: string, format: uuid, nullable: true, description: Null for a job}
+        action: {type: string}
+        entity: {type: string}
+        entityId: {type: string, format: uuid}
+        at: {type: string, format: date-time}
+    AuditLogList:
+      type: object
+      required: [items, nextCursor, deletedIds, syncedAt]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/AuditLog'}}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
+        deletedIds: {$ref: '#/components/schemas/DeletedIDs'}
+        syncedAt: {type: string, format: date-time}
     HomeProjects:
       type: object
     HomeSchedule:

@@ -4,6 +4,8 @@ import (
 	"context"
 	"fmt"
 
+	"gorm.io/gorm"
+
 	"shiftyard/server/api"
 	"shiftyard/server/internal/access"
 	"shiftyard/server/internal/database"
@@ -26,9 +28,19 @@ func (h *Handler) GetMe(ctx context.Context, _ api.GetMeRequestObject) (api.GetM
 	if err != nil {
 		return nil, fmt.Errorf("load member %s: %w", actor.MemberID, err)
 	}
-	company, err := database.FindByID[Company](tx, actor.Company.ID)
+	company, err := Load(tx)
 	if err != nil {
-		return nil, fmt.Errorf("load company %s: %w", actor.Company.ID, err)
+		return nil, err
 	}
 	return api.GetMe200JSONResponse{Member: self.ToAPI(), Company: company.ToAPI()}, nil
+}
+
+// UpdateCompany implements PATCH /company.
+func (h *Handler) UpdateCompany(ctx context.Context, request api.UpdateCompanyRequestObject) (api.UpdateCompanyResponseObject, error) {
+	var updated Company
+	err := h.store.Write(ctx, func(tx *gorm.DB) (err error) {
+		updated, err = updateSettings(tx, *request.Body)
+		return err
+	})
+	return api.UpdateCompany200JSONResponse(updated.ToAPI()), err
 }

@@ -3,6 +3,8 @@ package member
 import (
 	"context"
 
+	"gorm.io/gorm"
+
 	"shiftyard/server/api"
 	"shiftyard/server/internal/access"
 	"shiftyard/server/internal/database"
@@ -39,4 +41,24 @@ func (h *Handler) ListMembers(ctx context.Context, request api.ListMembersReques
 	return api.ListMembers200JSONResponse{
 		Items: listing.MapRows(page.Rows, toItem), NextCursor: page.NextCursor, DeletedIds: page.DeletedIDs, SyncedAt: page.SyncedAt,
 	}, nil
+}
+
+// UpdateMember implements PATCH /members/{id}.
+func (h *Handler) UpdateMember(ctx context.Context, request api.UpdateMemberRequestObject) (api.UpdateMemberResponseObject, error) {
+	var updated Member
+	err := h.store.Write(ctx, func(tx *gorm.DB) (err error) {
+		updated, err = Update(tx, request.ID, *request.Body)
+		return err
+	})
+	return api.UpdateMember200JSONResponse(updated.ToAPI()), err
+}
+
+// UpdateMe implements PATCH /me.
+func (h *Handler) UpdateMe(ctx context.Context, request api.UpdateMeRequestObject) (api.UpdateMeResponseObject, error) {
+	var updated Member
+	err := h.store.Write(ctx, func(tx *gorm.DB) (err error) {
+		updated, err = Update(tx, access.FromTx(tx).MemberID, api.MemberUpdate{Name: &request.Body.Name})
+		return err
+	})
+	return api.UpdateMe200JSONResponse(updated.ToAPI()), err
 }
