@@ -384,6 +384,72 @@ paths:
       responses:
         '204': {description: Deleted}
         default: {$ref: '#/components/responses/Error'}
+  /point-events:
+    get:
+      operationId: listPointEvents
+      summary: One member's awards, newest first
+      x-roles: [admin, manager, employee]
+      x-module: [gamification]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Since'
+        - $ref: '#/components/parameters/PointsMemberID'
+      responses:
+        '200':
+          description: A page of awards
+          content: {application/json: {schema: {$ref: '#/components/schemas/PointEventList'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /point-summary:
+    get:
+      operationId: getPointSummary
+      summary: One member's points, streak and badges
+      x-roles: [admin, manager, employee]
+      x-module: [gamification]
+      parameters:
+        - $ref: '#/components/parameters/PointsMemberID'
+      responses:
+        '200':
+          description: The summary
+          content: {application/json: {schema: {$ref: '#/components/schemas/PointSummary'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /leaderboard:
+    get:
+      operationId: getLeaderboard
+      summary: Active members, by the points of the current week, the current month or all time
+      x-roles: [admin, manager, employee]
+      x-module: [gamification]
+      parameters:
+        - {name: period, in: query, schema: {$ref: '#/components/schemas/LeaderboardPeriod'}}
+      responses:
+        '200':
+          description: The leaderboard
+          content: {application/json: {schema: {$ref: '#/components/schemas/Leaderboard'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /point-rules:
+    get:
+      operationId: getPointRules
+      summary: The points that each award is worth now
+      x-roles: [admin, manager, employee]
+      x-module: [gamification]
+      responses:
+        '200':
+          description: The rules
+          content: {application/json: {schema: {$ref: '#/components/schemas/PointRules'}}}
+        default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: updatePointRules
+      summary: Change the rules from now on; earlier awards keep their points
+      x-roles: [admin]
+      x-module: [gamification]
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/PointRulesUpdate'}}}
+      responses:
+        '200':
+          description: The rules
+          content: {application/json: {schema: {$ref: '#/components/schemas/PointRules'}}}
+        default: {$ref: '#/components/responses/Error'}
   /home:
     get:
       operationId: getHome
@@ -549,6 +615,134 @@ paths:
           description: A page of entries
           content: {application/json: {schema: {$ref: '#/components/schemas/AuditLogList'}}}
         default: {$ref: '#/components/responses/Error'}
+  /projects:
+    get:
+      operationId: listProjects
+      summary: Projects, by deadline
+      x-roles: [admin, manager, employee]
+      x-module: [projects]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Since'
+        - {name: status, in: query, schema: {$ref: '#/components/schemas/ProjectStatus'}}
+        - {name: customerId, in: query, schema: {type: string, format: uuid}}
+      responses:
+        '200':
+          description: A page of projects
+          content: {application/json: {schema: {$ref: '#/components/schemas/ProjectList'}}}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createProject
+      summary: Create a project; its status is `planned` by default
+      x-roles: [admin, manager]
+      x-module: [projects]
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/ProjectCreate'}}}
+      responses:
+        '201':
+          description: The project
+          content: {application/json: {schema: {$ref: '#/components/schemas/Project'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /projects/{id}:
+    get:
+      operationId: getProject
+      summary: One project
+      x-roles: [admin, manager, employee]
+      x-module: [projects]
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The project
+          content: {application/json: {schema: {$ref: '#/components/schemas/Project'}}}
+        default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: updateProject
+      summary: Edit, archive or restore a project
+      x-roles: [admin, manager]
+      x-module: [projects]
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/ProjectUpdate'}}}
+      responses:
+        '200':
+          description: The project
+          content: {application/json: {schema: {$ref: '#/components/schemas/Project'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /tasks:
+    get:
+      operationId: listTasks
+      summary: Tasks, by due date
+      x-roles: [admin, manager, employee]
+      x-module: [projects]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Since'
+        - {name: projectId, in: query, schema: {type: string, format: uuid}}
+        - {name: assigneeId, in: query, schema: {type: string, format: uuid}}
+        - {name: isDone, in: query, schema: {type: boolean}}
+      responses:
+        '200':
+          description: A page of tasks
+          content: {application/json: {schema: {$ref: '#/components/schemas/TaskList'}}}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createTask
+      summary: Add a task; an employee is always its assignee
+      x-roles: [admin, manager, employee]
+      x-module: [projects]
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/TaskCreate'}}}
+      responses:
+        '201':
+          description: The task
+          content: {application/json: {schema: {$ref: '#/components/schemas/Task'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /tasks/{id}:
+    get:
+      operationId: getTask
+      summary: One task
+      x-roles: [admin, manager, employee]
+      x-module: [projects]
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The task
+          content: {application/json: {schema: {$ref: '#/components/schemas/Task'}}}
+        default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: updateTask
+      summary: Edit a task; an employee edits only their own, and cannot reassign it
+      x-roles: [admin, manager, employee]
+      x-module: [projects]
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/TaskUpdate'}}}
+      responses:
+        '200':
+          description: The task
+          content: {application/json: {schema: {$ref: '#/components/schemas/Task'}}}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteTask
+      summary: Delete a task; an employee deletes only one that they added for themselves
+      x-roles: [admin, manager, employee]
+      x-module: [projects]
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '204':
+          description: The task is deleted
+        default: {$ref: '#/components/responses/Error'}
 components:
   securitySchemes:
     bearerAuth: {type: http, scheme: bearer, bearerFormat: JWT}
@@ -568,6 +762,11 @@ components:
     Search: {name: search, in: query, schema: {type: string, maxLength: 200}}
     From: {name: from, in: query, required: true, schema: {$ref: '#/components/schemas/Date'}}
     To: {name: to, in: query, required: true, schema: {$ref: '#/components/schemas/Date'}}
+    PointsMemberID:
+      name: memberId
+      in: query
+      description: The caller by default. Only managers and admins may name someone else
+      schema: {type: string, format: uuid}
   responses:
     Error:
       description: A refusal or a failure
@@ -895,8 +1094,93 @@ components:
         nextCursor: {$ref: '#/components/schemas/NextCursor'}
         deletedIds: {$ref: '#/components/schemas/DeletedIDs'}
         syncedAt: {type: string, format: date-time}
+    PointReason: {type: string, enum: [on_time, task_done, streak]}
+    LeaderboardPeriod: {type: string, enum: [week, month, all_time]}
+    BadgeKind: {type: string, enum: [early_bird, on_a_roll, finisher, points_club]}
+    PointValue: {type: integer, minimum: 0, maximum: 1000}
+    PointEvent:
+      type: object
+      required: [id, memberId, reason, points, at]
+      properties:
+        id: {type: string, format: uuid}
+        memberId: {type: string, format: uuid}
+        reason: {$ref: '#/components/schemas/PointReason'}
+        points: {type: integer}
+        at: {type: string, format: date-time}
+        taskTitle: {type: string, description: 'With `task_done`, while `projects` is on'}
+    PointEventList:
+      type: object
+      required: [items, nextCursor, deletedIds, syncedAt]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/PointEvent'}}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
+        deletedIds: {$ref: '#/components/schemas/DeletedIDs'}
+        syncedAt: {type: string, format: date-time}
+    PointRules:
+      type: object
+      required: [onTimePoints, taskDonePoints, streakPoints]
+      properties:
+        onTimePoints: {type: integer}
+        taskDonePoints: {type: integer}
+        streakPoints: {type: integer}
+    PointRulesUpdate:
+      type: object
+      properties:
+        onTimePoints: {$ref: '#/components/schemas/PointValue'}
+        taskDonePoints: {$ref: '#/components/schemas/PointValue'}
+        streakPoints: {$ref: '#/components/schemas/PointValue'}
+    Streak:
+      type: object
+      description: Each multiple of `targetDayCount` earns the streak award
+      required: [dayCount, targetDayCount]
+      properties:
+        dayCount: {type: integer, description: Consecutive scheduled days on time}
+        targetDayCount: {type: integer}
+    Badge:
+      type: object
+      description: Earned when `count` equals `targetCount`
+      required: [kind, count, targetCount]
+      properties:
+        kind: {$ref: '#/components/schemas/BadgeKind'}
+        count: {type: integer}
+        targetCount: {type: integer}
+    PointSummary:
+      type: object
+      required: [points, rank, badges, rules, latestAttendanceAwards]
+      properties:
+        points: {type: integer}
+        rank: {type: integer}
+        streak: {$ref: '#/components/schemas/Streak'}
+        badges: {type: array, items: {$ref: '#/components/schemas/Badge'}}
+        rules: {$ref: '#/components/schemas/PointRules'}
+        latestAttendanceAwards:
+          type: array
+          description: The awards of the latest on-time clock-in; their `at` is its time
+          items: {$ref: '#/components/schemas/PointEvent'}
+    LeaderboardEntry:
+      type: object
+      required: [memberId, points, rank]
+      properties:
+        memberId: {type: string, format: uuid}
+        points: {type: integer}
+        rank: {type: integer, description: Members with equal points share a rank}
+    Leaderboard:
+      type: object
+      required: [entries, ownEntry]
+      properties:
+        entries:
+          type: array
+          description: The first 200 members that have points
+          items: {$ref: '#/components/schemas/LeaderboardEntry'}
+        ownEntry: {$ref: '#/components/schemas/LeaderboardEntry'}
     HomePoints:
       type: object
+      description: '`streak` is absent unless `attendance` and `resources` are on'
+      required: [points, rank]
+      properties:
+        points: {type: integer}
+        rank: {type: integer}
+        streak: {$ref: '#/components/schemas/Streak'}
     Home:
       type: object
       required: [date]
@@ -1035,7 +1319,148 @@ components:
         nextCursor: {$ref: '#/components/schemas/NextCursor'}
         deletedIds: {$ref: '#/components/schemas/DeletedIDs'}
         syncedAt: {type: string, format: date-time}
+    ProjectStatus: {type: string, enum: [planned, active, on_hold, done, archived]}
+    TaskStatus: {type: string, enum: [todo, doing, done]}
+    ProjectBudgetInput:
+      type: string
+      nullable: true
+      description: As MoneyInput; null for no budget
+      x-binding: decimal=2
+      x-go-type: numeric.Input
+      x-go-type-import: {path: shiftyard/server/internal/numeric}
+    Project:
+      type: object
+      required:
+        - id
+        - name
+        - customerId
+        - customerName
+        - status
+        - startDate
+        - deadline
+        - taskCount
+        - doneTaskCount
+        - progress
+        - overdue
+        - memberIds
+        - updatedAt
+      properties:
+        id: {type: string, format: uuid}
+        name: {type: string}
+        customerId: {type: string, format: uuid, nullable: true}
+        customerName: {type: string, nullable: true, description: Null while `crm` is off}
+        status: {$ref: '#/components/schemas/ProjectStatus'}
+        startDate: {$ref: '#/components/schemas/NullableDate'}
+        deadline: {$ref: '#/components/schemas/NullableDate'}
+        budget:
+          type: string
+          nullable: true
+          description: Absent for employees
+          x-go-type: decimal.Decimal
+          x-go-type-import: {path: github.com/shopspring/decimal}
+        taskCount: {type: integer}
+        doneTaskCount: {type: integer}
+        progress: {type: integer, description: 'Percent, rounded down'}
+        overdue: {type: boolean}
+        memberIds:
+          type: array
+          description: Members with an open task, or with an assignment that ends today or later
+          items: {type: string, format: uuid}
+        updatedAt: {type: string, format: date-time}
+        overwroteEdit: {type: boolean}
+    ProjectList:
+      type: object
+      required: [items, nextCursor, deletedIds, syncedAt]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Project'}}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
+        deletedIds: {$ref: '#/components/schemas/DeletedIDs'}
+        syncedAt: {type: string, format: date-time}
+    ProjectCreate:
+      type: object
+      required: [name]
+      properties:
+        id: {type: string, format: uuid}
+        name: {$ref: '#/components/schemas/Name'}
+        customerId: {type: string, format: uuid, nullable: true}
+        status: {$ref: '#/components/schemas/ProjectStatus'}
+        startDate: {$ref: '#/components/schemas/NullableDate'}
+        deadline: {$ref: '#/components/schemas/NullableDate'}
+        budget: {$ref: '#/components/schemas/ProjectBudgetInput'}
+    ProjectUpdate:
+      type: object
+      properties:
+        name: {$ref: '#/components/schemas/Name'}
+        customerId: {type: string, format: uuid, nullable: true}
+        status: {$ref: '#/components/schemas/ProjectStatus'}
+        startDate: {$ref: '#/components/schemas/NullableDate'}
+        deadline: {$ref: '#/components/schemas/NullableDate'}
+        budget: {$ref: '#/components/schemas/ProjectBudgetInput'}
+        updatedAt: {type: string, format: date-time}
+        previousValues: {$ref: '#/components/schemas/PreviousValues'}
+    Task:
+      type: object
+      required: [id, projectId, title, assigneeId, status, dueDate, updatedAt]
+      properties:
+        id: {type: string, format: uuid}
+        projectId: {type: string, format: uuid}
+        title: {type: string}
+        assigneeId: {type: string, format: uuid, nullable: true}
+        status: {$ref: '#/components/schemas/TaskStatus'}
+        dueDate: {$ref: '#/components/schemas/NullableDate'}
+        createdBy: {type: string, format: uuid}
+        updatedAt: {type: string, format: date-time}
+        overwroteEdit: {type: boolean}
+    TaskList:
+      type: object
+      required: [items, nextCursor, deletedIds, syncedAt]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Task'}}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
+        deletedIds: {$ref: '#/components/schemas/DeletedIDs'}
+        syncedAt: {type: string, format: date-time}
+    TaskCreate:
+      type: object
+      required: [projectId, title]
+      properties:
+        id: {type: string, format: uuid}
+        projectId: {type: string, format: uuid}
+        title: {$ref: '#/components/schemas/Name'}
+        assigneeId: {type: string, format: uuid, nullable: true}
+        status: {$ref: '#/components/schemas/TaskStatus'}
+        dueDate: {$ref: '#/components/schemas/NullableDate'}
+    TaskUpdate:
+      type: object
+      properties:
+        title: {$ref: '#/components/schemas/Name'}
+        assigneeId: {type: string, format: uuid, nullable: true}
+        status: {$ref: '#/components/schemas/TaskStatus'}
+        dueDate: {$ref: '#/components/schemas/NullableDate'}
+        updatedAt: {type: string, format: date-time}
+        previousValues: {$ref: '#/components/schemas/PreviousValues'}
     HomeProjects:
       type: object
+      required: [openTasks]
+      properties:
+        openTasks:
+          type: array
+          description: The caller's next five open tasks, outside archived projects
+          items: {$ref: '#/components/schemas/HomeTask'}
+        overdue: {$ref: '#/components/schemas/HomeOverdueProjects'}
+    HomeTask:
+      type: object
+      required: [task, projectName]
+      properties:
+        task: {$ref: '#/components/schemas/Task'}
+        projectName: {type: string}
+    HomeOverdueProjects:
+      type: object
+      description: For managers, if any project is overdue. It names the one with the earliest deadline
+      required: [count, projectId, name, deadline]
+      properties:
+        count: {type: integer}
+        projectId: {type: string, format: uuid}
+        name: {type: string}
+        deadline: {$ref: '#/components/schemas/Date'}
     HomeSchedule:
       type: object

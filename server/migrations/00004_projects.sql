@@ -1,4 +1,5 @@
 -- +goose Up
+-- The trigger count_tasks maintains task_count and done_task_count.
 CREATE TABLE projects (
   company_id uuid NOT NULL,
   id uuid NOT NULL,
@@ -16,11 +17,14 @@ CREATE TABLE projects (
   changed_at timestamptz NOT NULL,
   PRIMARY KEY (company_id, id),
   FOREIGN KEY (company_id, created_by) REFERENCES members,
-  FOREIGN KEY (company_id, customer_id) REFERENCES customers
+  FOREIGN KEY (company_id, customer_id) REFERENCES customers ON DELETE SET NULL (customer_id)
 );
 CREATE INDEX ON projects (company_id, changed_at);
+CREATE INDEX ON projects (company_id, coalesce(deadline, 'infinity'), id);
+CREATE INDEX ON projects (company_id, customer_id);
 CALL track_changes('projects');
 
+-- completed_at is set while status is 'done'.
 CREATE TABLE tasks (
   company_id uuid NOT NULL,
   id uuid NOT NULL,
@@ -40,4 +44,43 @@ CREATE TABLE tasks (
   FOREIGN KEY (company_id, assignee_id) REFERENCES members
 );
 CREATE INDEX ON tasks (company_id, changed_at);
+CREATE INDEX ON tasks (company_id, coalesce(due_date, 'infinity'), id);
+CREATE INDEX ON tasks (company_id, project_id, coalesce(due_date, 'infinity'), id);
+CREATE INDEX ON tasks (company_id, assignee_id, coalesce(due_date, 'infinity'), id);
+CREATE INDEX ON tasks (company_id, project_id, assignee_id) WHERE status <> 'done';
 CALL track_changes('tasks');
+
+-- +goose StatementBegin
+-- OLD is NULL for an insert and NEW for a delete. A task never changes its project.
+CREATE FUNCTION count_tasks() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE projects
+  SET task_count = task_count + (TG_OP = 'INSERT')::int - (TG_OP = 'DELETE')::int,
+    done_task_count = done_task_count + (NEW.status = 'done' IS TRUE)::int - (OLD.status = 'done' IS TRUE)::int
+  WHERE company_id = coalesce(NEW.company_id, OLD.company_id) AND id = coalesce(NEW.project_id, OLD.project_id);
+  RETURN NULL;
+END $$;
+
+-- mark_project_changed is for tables with a project_id from which a project derives a field.
+CREATE FUNCTION mark_project_changed() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE projects SET changed_at = clock_timestamp()
+  WHERE company_id = coalesce(NEW.company_id, OLD.company_id) AND id IN (NEW.project_id, OLD.project_id);
+  RETURN NULL;
+END $$;
+
+CREATE FUNCTION mark_customer_projects_changed() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE projects SET changed_at = clock_timestamp() WHERE company_id = NEW.company_id AND customer_id = NEW.id;
+  RETURN NULL;
+END $$;
+-- +goose StatementEnd
+
+CREATE TRIGGER count_tasks AFTER INSERT OR DELETE ON tasks
+  FOR EACH ROW EXECUTE FUNCTION count_tasks();
+-- A new assignee changes no count, but the update sets changed_at for the project's crew.
+CREATE TRIGGER recount_tasks AFTER UPDATE ON tasks
+  FOR EACH ROW WHEN (NEW.status <> OLD.status OR NEW.assignee_id IS DISTINCT FROM OLD.assignee_id)
+  EXECUTE FUNCTION count_tasks();
+CREATE TRIGGER mark_customer_projects_changed AFTER UPDATE ON customers
+  FOR EACH ROW WHEN (NEW.name <> OLD.name) EXECUTE FUNCTION mark_customer_projects_changed();

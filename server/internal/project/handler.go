@@ -1,4 +1,3 @@
-// Package project manages projects and their tasks.
 package project
 
 import (
@@ -6,7 +5,7 @@ import (
 	"shiftyard/server/internal/feature"
 )
 
-// Handler implements the project operations.
+// Handler implements the project and task operations.
 type Handler struct{ store *database.Store }
 
 // NewHandler returns a Handler.
