@@ -1,4 +1,4 @@
-// Command dev is the development server: plain HTTP, recorded e-mail and a demo company.
+// Command dev is the development server: plain HTTP, recorded e-mail and alerts, and a demo company.
 package main
 
 import (
@@ -37,15 +37,17 @@ func runServer(accountsPath string, shouldReset bool) error {
 		return err
 	}
 	mailbox := &standin.Mailbox{Logger: slog.Default()}
+	pushRecorder := &standin.PushRecorder{}
 	server, err := application.New(ctx, application.Options{
 		DatabaseURL:            standin.GetDatabaseURL(),
 		DatabaseMaxConnections: maxConnections,
 		RedisURL:               standin.GetRedisURL(),
 		JWTSecret:              standin.JWTSecret,
 		DataEncryptionKey:      []byte(standin.DataEncryptionKey),
-		Middleware:             newMiddleware(mailbox),
+		Middleware:             newMiddleware(mailbox, pushRecorder),
 		Clock:                  standin.ReadClock,
 		MailSender:             mailbox,
+		NewPushGateway:         pushRecorder.NewGateway,
 		Logger:                 slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
 	})
 	if err != nil {

@@ -16,7 +16,7 @@ import (
 const clockOffsetHeader = "X-Dev-Clock-Offset"
 
 // newMiddleware returns what the browser preview and the end-to-end tests need.
-func newMiddleware(mailbox *standin.Mailbox) []gin.HandlerFunc {
+func newMiddleware(mailbox *standin.Mailbox, pushRecorder *standin.PushRecorder) []gin.HandlerFunc {
 	corsConfig := cors.DefaultConfig()
 	corsConfig.AllowAllOrigins = true
 	corsConfig.AddAllowHeaders("Authorization", clockOffsetHeader)
@@ -27,10 +27,13 @@ func newMiddleware(mailbox *standin.Mailbox) []gin.HandlerFunc {
 			c.Request = c.Request.WithContext(standin.WithClockOffset(c.Request.Context(), time.Duration(seconds)*time.Second))
 		}
 	}
-	serveMailbox := func(c *gin.Context) {
-		if c.Request.URL.Path == "/dev/mail" {
+	serveRecordings := func(c *gin.Context) {
+		switch c.Request.URL.Path {
+		case "/dev/mail":
 			c.AbortWithStatusJSON(http.StatusOK, mailbox.ListMessages())
+		case "/dev/push":
+			c.AbortWithStatusJSON(http.StatusOK, pushRecorder.ListMessages())
 		}
 	}
-	return []gin.HandlerFunc{cors.New(corsConfig), applyClockOffset, serveMailbox}
+	return []gin.HandlerFunc{cors.New(corsConfig), applyClockOffset, serveRecordings}
 }

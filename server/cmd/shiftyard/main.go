@@ -16,6 +16,7 @@ import (
 	"shiftyard/server/internal/config"
 	"shiftyard/server/internal/httpserver"
 	"shiftyard/server/internal/mail"
+	"shiftyard/server/internal/push"
 )
 
 func main() {
@@ -55,6 +56,7 @@ func buildOptions(settings config.Config, logger *slog.Logger) (application.Opti
 		DataEncryptionKey:      settings.DataEncryptionKey,
 		TrustedProxies:         settings.TrustedProxies,
 		Clock:                  func(context.Context) time.Time { return time.Now() },
+		NewPushGateway:         push.NewGateway,
 		Logger:                 logger,
 	}
 	if settings.TLSCertFile == "" {

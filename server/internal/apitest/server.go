@@ -25,8 +25,9 @@ const maxConnections = 6
 // Monday 2027-03-01 at 08:00 in TimeZone. Jobs run only through RunJob.
 type Server struct {
 	*application.Application
-	DatabaseURL string
-	Mailbox     *standin.Mailbox
+	DatabaseURL  string
+	Mailbox      *standin.Mailbox
+	PushRecorder *standin.PushRecorder
 
 	t   testing.TB
 	now *atomic.Int64
@@ -35,13 +36,15 @@ type Server struct {
 // NewServer starts a Server. Each of configure may change the application's options first.
 func NewServer(t testing.TB, configure ...func(*application.Options)) *Server {
 	t.Helper()
-	server := &Server{DatabaseURL: CreateDatabase(t), Mailbox: &standin.Mailbox{}, t: t, now: &atomic.Int64{}}
+	server := &Server{
+		DatabaseURL: CreateDatabase(t), Mailbox: &standin.Mailbox{}, PushRecorder: &standin.PushRecorder{}, t: t, now: &atomic.Int64{},
+	}
 	server.SetTime(ParseTime("2027-03-01 08:00"))
 	server.start(configure)
 	return server
 }
 
-// NewReplica starts a second Server with the same database, clock and mailbox.
+// NewReplica starts a second Server with the same database, clock, mailbox and push recorder.
 func (s *Server) NewReplica() *Server {
 	replica := *s
 	replica.start(nil)
@@ -57,6 +60,7 @@ func (s *Server) start(configure []func(*application.Options)) {
 		DataEncryptionKey:      []byte(standin.DataEncryptionKey),
 		Clock:                  func(ctx context.Context) time.Time { return s.Now().Add(standin.GetClockOffset(ctx)) },
 		MailSender:             s.Mailbox,
+		NewPushGateway:         s.PushRecorder.NewGateway,
 		Logger:                 slog.New(slog.NewTextHandler(s.t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
 	}
 	for _, apply := range configure {

@@ -21,6 +21,7 @@ import (
 	"shiftyard/server/internal/jobs"
 	"shiftyard/server/internal/live"
 	"shiftyard/server/internal/mail"
+	"shiftyard/server/internal/push"
 )
 
 // Options holds the settings and the adapters that an entry point passes in.
@@ -35,7 +36,9 @@ type Options struct {
 	Clock                  access.Clock
 	// MailSender is nil if SMTP is not configured.
 	MailSender mail.Sender
-	Logger     *slog.Logger
+	// NewPushGateway is called once, with the channels that the application has set up.
+	NewPushGateway func(push.Channels) push.Gateway
+	Logger         *slog.Logger
 }
 
 // Application is a server that is connected and migrated, but not yet listening.
@@ -85,6 +88,7 @@ func (a *Application) wireDependencies(ctx context.Context, options Options) (er
 	a.Hub = live.NewHub(a.Authority, a.redisClient, databaseName+":live", a.Logger)
 	a.Store.AddChangeListener(a.Hub.AnnounceChanges)
 	a.Outbox = mail.NewOutbox(a.Store, a.Cipher, a.Clock, a.Jobs, options.MailSender)
+	a.PushGateway = options.NewPushGateway(push.Channels{Store: a.Store, Cipher: a.Cipher, Hub: a.Hub, Outbox: a.Outbox})
 	a.Handler, err = httpserver.NewRouter(httpserver.RouterOptions{
 		Operations:     newOperations(a.Dependencies),
 		WebSocket:      a.Hub,

@@ -2,11 +2,16 @@ package notification
 
 import (
 	"context"
+	"fmt"
 
 	"shiftyard/server/api"
 )
 
-// LoadHomeSection returns this feature's part of GET /home, or nil if the actor has none.
-func (h *Handler) LoadHomeSection(_ context.Context) (*api.HomeNotifications, error) {
-	return nil, nil
+// LoadHomeSection returns the number on the actor's bell.
+func (h *Handler) LoadHomeSection(ctx context.Context) (*api.HomeNotifications, error) {
+	var unreadCount int64
+	if err := selectUnread(h.store.Read(ctx)).Count(&unreadCount).Error; err != nil {
+		return nil, fmt.Errorf("count unread notifications: %w", err)
+	}
+	return &api.HomeNotifications{UnreadCount: int(unreadCount)}, nil
 }
