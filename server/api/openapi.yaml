@@ -39,6 +39,76 @@ paths:
       security: []
       responses:
         '101': {description: Switched to WebSocket}
+  /assets:
+    get:
+      operationId: listAssets
+      summary: Vehicles and equipment, by name
+      x-roles: [admin, manager, employee]
+      x-module: [assets]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Since'
+        - $ref: '#/components/parameters/Search'
+        - {name: status, in: query, schema: {$ref: '#/components/schemas/AssetStatus'}}
+      responses:
+        '200':
+          description: A page of assets
+          content: {application/json: {schema: {$ref: '#/components/schemas/AssetList'}}}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createAsset
+      summary: Add an asset
+      x-roles: [admin, manager]
+      x-module: [assets]
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/AssetCreate'}}}
+      responses:
+        '201':
+          description: The asset
+          content: {application/json: {schema: {$ref: '#/components/schemas/Asset'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /assets/{id}:
+    get:
+      operationId: getAsset
+      summary: One asset
+      x-roles: [admin, manager, employee]
+      x-module: [assets]
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The asset
+          content: {application/json: {schema: {$ref: '#/components/schemas/Asset'}}}
+        default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: updateAsset
+      summary: Edit an asset, or record a service with `lastServicedOn` and the next `serviceDue`
+      x-roles: [admin, manager]
+      x-module: [assets]
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/AssetUpdate'}}}
+      responses:
+        '200':
+          description: The asset
+          content: {application/json: {schema: {$ref: '#/components/schemas/Asset'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /asset-bookings:
+    get:
+      operationId: listNextAssetBookings
+      summary: The current or next booking of each asset that has one within 7 days
+      x-roles: [admin, manager, employee]
+      x-module: [assets]
+      responses:
+        '200':
+          description: One item for each booked asset; none while `resources` is off
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/NextAssetBookingList'}}
+        default: {$ref: '#/components/responses/Error'}
   /auth/signup:
     post:
       operationId: signUp
@@ -659,6 +729,197 @@ paths:
           description: The invites, in the order of the text
           content: {application/json: {schema: {$ref: '#/components/schemas/InviteBatch'}}}
         default: {$ref: '#/components/responses/Error'}
+  /leave-requests:
+    get:
+      operationId: listLeaveRequests
+      summary: Leave requests, latest start first. An employee gets only their own
+      x-roles: [admin, manager, employee]
+      x-module: [leave]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Since'
+        - {name: memberId, in: query, schema: {type: string, format: uuid}}
+        - {name: status, in: query, schema: {$ref: '#/components/schemas/LeaveStatus'}}
+        - name: from
+          in: query
+          description: Only requests that end on or after this date
+          schema: {$ref: '#/components/schemas/Date'}
+        - name: to
+          in: query
+          description: Only requests that start on or before this date
+          schema: {$ref: '#/components/schemas/Date'}
+      responses:
+        '200':
+          description: A page of requests
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/LeaveRequestList'}}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createLeaveRequest
+      summary: Request leave for the caller
+      description: Refused with 422 `no_leave_days`, `leave_overlap` or `insufficient_balance`.
+      x-roles: [admin, manager, employee]
+      x-module: [leave]
+      requestBody:
+        required: true
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/LeaveRequestCreate'}}
+      responses:
+        '201':
+          description: The pending request
+          content: {application/json: {schema: {$ref: '#/components/schemas/LeaveRequest'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /leave-requests/{id}:
+    get:
+      operationId: getLeaveRequest
+      summary: One request, with `impact` if the caller may decide it
+      x-roles: [admin, manager, employee]
+      x-module: [leave]
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The request
+          content: {application/json: {schema: {$ref: '#/components/schemas/LeaveRequest'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /leave-requests/{id}/approve:
+    post:
+      operationId: approveLeaveRequest
+      summary: Approve a pending request. Only an admin may approve their own
+      x-roles: [admin, manager]
+      x-module: [leave]
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content: {application/json: {schema: {$ref: '#/components/schemas/LeaveDecision'}}}
+      responses:
+        '200':
+          description: The approved request
+          content: {application/json: {schema: {$ref: '#/components/schemas/LeaveRequest'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /leave-requests/{id}/reject:
+    post:
+      operationId: rejectLeaveRequest
+      summary: Reject a pending request, with a reason
+      x-roles: [admin, manager]
+      x-module: [leave]
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/LeaveRejection'}}}
+      responses:
+        '200':
+          description: The rejected request
+          content: {application/json: {schema: {$ref: '#/components/schemas/LeaveRequest'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /leave-requests/{id}/cancel:
+    post:
+      operationId: cancelLeaveRequest
+      summary: Cancel one's own pending request or, as its reviewer, approved leave
+      x-roles: [admin, manager, employee]
+      x-module: [leave]
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content: {application/json: {schema: {$ref: '#/components/schemas/LeaveDecision'}}}
+      responses:
+        '200':
+          description: The cancelled request
+          content: {application/json: {schema: {$ref: '#/components/schemas/LeaveRequest'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /leave-approvals:
+    get:
+      operationId: listLeaveApprovals
+      summary: The pending requests that the caller may decide, oldest first, each with `impact`
+      x-roles: [admin, manager]
+      x-module: [leave]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of requests
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/LeaveRequestList'}}
+        default: {$ref: '#/components/responses/Error'}
+  /leave-balance:
+    get:
+      operationId: getLeaveBalance
+      summary: A member's annual leave in one year. An employee gets only their own
+      x-roles: [admin, manager, employee]
+      x-module: [leave]
+      parameters:
+        - name: year
+          in: query
+          description: The current year by default
+          schema: {type: integer, minimum: 1900, maximum: 2200}
+        - name: memberId
+          in: query
+          description: The caller by default
+          schema: {type: string, format: uuid}
+      responses:
+        '200':
+          description: The balance
+          content: {application/json: {schema: {$ref: '#/components/schemas/LeaveBalance'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /members/{id}/leave-allowance:
+    patch:
+      operationId: updateLeaveAllowance
+      summary: Give a member their own yearly allowance, or return them to the company's
+      x-roles: [admin]
+      x-module: [leave]
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/LeaveAllowanceUpdate'}}
+      responses:
+        '200':
+          description: The member's balance in the current year
+          content: {application/json: {schema: {$ref: '#/components/schemas/LeaveBalance'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /holidays:
+    get:
+      operationId: listHolidays
+      summary: The company's holidays, by date
+      x-roles: [admin, manager, employee]
+      x-module: [leave]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Since'
+      responses:
+        '200':
+          description: A page of holidays
+          content: {application/json: {schema: {$ref: '#/components/schemas/HolidayList'}}}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createHoliday
+      summary: Add a holiday, and recount the requests that include it
+      x-roles: [admin]
+      x-module: [leave]
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/HolidayCreate'}}}
+      responses:
+        '201':
+          description: The holiday
+          content: {application/json: {schema: {$ref: '#/components/schemas/Holiday'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /holidays/{id}:
+    delete:
+      operationId: deleteHoliday
+      summary: Remove a holiday, and recount the requests that include it
+      x-roles: [admin]
+      x-module: [leave]
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '204': {description: Removed}
+        default: {$ref: '#/components/responses/Error'}
   /members:
     get:
       operationId: listMembers
@@ -1185,8 +1446,76 @@ components:
       type: array
       description: 'With `since`: records that were deleted or no longer match the filters'
       items: {type: string, format: uuid}
+    AssetKind: {type: string, enum: [vehicle, equipment, other]}
+    AssetStatus: {type: string, enum: [available, in_use, maintenance, retired]}
+    AssetServiceState:
+      type: string
+      description: '`due` from 7 days before `serviceDue`, `overdue` after it; `ok` when retired'
+      enum: [ok, due, overdue]
+    Asset:
+      type: object
+      required: [id, name, tag, kind, status, serviceDue, lastServicedOn, serviceState, updatedAt]
+      properties:
+        id: {type: string, format: uuid}
+        name: {type: string}
+        tag: {type: string, nullable: true, description: An inventory tag or a number plate}
+        kind: {$ref: '#/components/schemas/AssetKind'}
+        status: {$ref: '#/components/schemas/AssetStatus'}
+        serviceDue: {$ref: '#/components/schemas/NullableDate'}
+        lastServicedOn: {$ref: '#/components/schemas/NullableDate'}
+        serviceState: {$ref: '#/components/schemas/AssetServiceState'}
+        updatedAt: {type: string, format: date-time}
+        overwroteEdit: {type: boolean}
+    AssetList:
+      type: object
+      required: [items, nextCursor, deletedIds, syncedAt]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Asset'}}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
+        deletedIds: {$ref: '#/components/schemas/DeletedIDs'}
+        syncedAt: {type: string, format: date-time}
+    AssetCreate:
+      type: object
+      required: [name, kind]
+      properties:
+        id: {type: string, format: uuid}
+        name: {$ref: '#/components/schemas/Name'}
+        tag: {type: string, nullable: true, maxLength: 200}
+        kind: {$ref: '#/components/schemas/AssetKind'}
+        status: {$ref: '#/components/schemas/AssetStatus'}
+        serviceDue: {$ref: '#/components/schemas/NullableDate'}
+    AssetUpdate:
+      type: object
+      properties:
+        name: {$ref: '#/components/schemas/Name'}
+        tag: {type: string, nullable: true, maxLength: 200}
+        kind: {$ref: '#/components/schemas/AssetKind'}
+        status: {$ref: '#/components/schemas/AssetStatus'}
+        serviceDue: {$ref: '#/components/schemas/NullableDate'}
+        lastServicedOn: {$ref: '#/components/schemas/NullableDate'}
+        updatedAt: {type: string, format: date-time}
+        previousValues: {$ref: '#/components/schemas/PreviousValues'}
+    NextAssetBooking:
+      type: object
+      description: Bookings for one project on consecutive days count as one
+      required: [assetId, start, end]
+      properties:
+        assetId: {type: string, format: uuid}
+        projectName: {type: string, description: Absent without a project}
+        start: {type: string, format: date-time}
+        end: {type: string, format: date-time}
+    NextAssetBookingList:
+      type: object
+      required: [items]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/NextAssetBooking'}}
     HomeAssets:
       type: object
+      description: For managers, the assets whose service is due or overdue
+      required: [serviceDueCount, serviceDueNames]
+      properties:
+        serviceDueCount: {type: integer}
+        serviceDueNames: {type: array, description: The most urgent ones, items: {type: string}}
     HomeAttendance:
       type: object
     AccountEmail: {type: string, minLength: 1, maxLength: 254, x-binding: address}
@@ -1733,8 +2062,160 @@ components:
           description: The addresses that got no invite, because they belong to members
           items: {type: string}
         isEmailEnabled: {type: boolean, description: Whether each code is sent by e-mail}
+    LeaveType: {type: string, enum: [annual, sick, unpaid]}
+    LeaveStatus: {type: string, enum: [pending, approved, rejected, cancelled]}
+    LeaveRequest:
+      type: object
+      required:
+        - id
+        - memberId
+        - type
+        - startDate
+        - endDate
+        - startsAtNoon
+        - endsAtNoon
+        - days
+        - status
+        - note
+        - createdAt
+        - reviewerId
+        - decidedAt
+        - reason
+        - cancelledBy
+        - cancelledAt
+        - cancelReason
+        - updatedAt
+      properties:
+        id: {type: string, format: uuid}
+        memberId: {type: string, format: uuid}
+        type: {$ref: '#/components/schemas/LeaveType'}
+        startDate: {$ref: '#/components/schemas/Date'}
+        endDate: {$ref: '#/components/schemas/Date'}
+        startsAtNoon: {type: boolean}
+        endsAtNoon: {type: boolean}
+        days: {type: number, format: double}
+        status: {$ref: '#/components/schemas/LeaveStatus'}
+        note: {type: string, nullable: true}
+        createdAt: {type: string, format: date-time}
+        reviewerId: {type: string, format: uuid, nullable: true}
+        decidedAt: {type: string, format: date-time, nullable: true}
+        reason: {type: string, nullable: true}
+        cancelledBy: {type: string, format: uuid, nullable: true}
+        cancelledAt: {type: string, format: date-time, nullable: true}
+        cancelReason: {type: string, nullable: true}
+        updatedAt: {type: string, format: date-time}
+        impact: {$ref: '#/components/schemas/LeaveImpact'}
+    LeaveImpact:
+      type: object
+      description: What approving a pending request would mean
+      required: [balances, clashes, othersAwayCount]
+      properties:
+        balances:
+          type: array
+          description: For annual leave, one item for each year that is charged
+          items: {$ref: '#/components/schemas/LeaveBalanceChange'}
+        clashes:
+          type: array
+          description: The member's shifts during the leave, by project
+          items: {$ref: '#/components/schemas/LeaveClash'}
+        othersAwayCount:
+          type: integer
+          description: Colleagues with approved leave on any of the dates
+    LeaveBalanceChange:
+      type: object
+      required: [year, remainingDays, remainingDaysAfter]
+      properties:
+        year: {type: integer}
+        remainingDays: {type: number, format: double}
+        remainingDaysAfter: {type: number, format: double}
+    LeaveClash:
+      type: object
+      required: [shiftCount]
+      properties:
+        projectName: {type: string, description: Absent for shifts without a project}
+        shiftCount: {type: integer}
+    LeaveRequestList:
+      type: object
+      required: [items, nextCursor, deletedIds, syncedAt]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/LeaveRequest'}}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
+        deletedIds: {$ref: '#/components/schemas/DeletedIDs'}
+        syncedAt: {type: string, format: date-time}
+    LeaveRequestCreate:
+      type: object
+      required: [type, startDate, endDate]
+      properties:
+        id: {type: string, format: uuid}
+        type: {$ref: '#/components/schemas/LeaveType'}
+        startDate: {$ref: '#/components/schemas/Date'}
+        endDate: {$ref: '#/components/schemas/Date'}
+        startsAtNoon: {type: boolean, description: Leaves out the morning of `startDate`}
+        endsAtNoon: {type: boolean, description: Leaves out the afternoon of `endDate`}
+        note: {type: string, nullable: true, maxLength: 5000}
+    LeaveDecision:
+      type: object
+      properties:
+        reason: {type: string, nullable: true, maxLength: 5000}
+    LeaveRejection:
+      type: object
+      required: [reason]
+      properties:
+        reason: {type: string, minLength: 1, maxLength: 5000}
+    LeaveBalance:
+      type: object
+      required: [year, allowanceDays, hasOwnAllowance, usedDays, pendingDays, remainingDays]
+      properties:
+        year: {type: integer}
+        allowanceDays: {type: number, format: double}
+        hasOwnAllowance: {type: boolean}
+        usedDays: {type: number, format: double}
+        pendingDays: {type: number, format: double}
+        remainingDays:
+          type: number
+          format: double
+          description: '`allowanceDays` less `usedDays`; pending days are not subtracted'
+    LeaveAllowanceUpdate:
+      type: object
+      required: [days]
+      properties:
+        days:
+          type: number
+          format: double
+          nullable: true
+          minimum: 0
+          maximum: 366
+          description: Whole or half days; null for the company's allowance
+    Holiday:
+      type: object
+      required: [id, date, name, updatedAt]
+      properties:
+        id: {type: string, format: uuid}
+        date: {$ref: '#/components/schemas/Date'}
+        name: {type: string}
+        updatedAt: {type: string, format: date-time}
+    HolidayList:
+      type: object
+      required: [items, nextCursor, deletedIds, syncedAt]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Holiday'}}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
+        deletedIds: {$ref: '#/components/schemas/DeletedIDs'}
+        syncedAt: {type: string, format: date-time}
+    HolidayCreate:
+      type: object
+      required: [date, name]
+      properties:
+        id: {type: string, format: uuid}
+        date: {$ref: '#/components/schemas/Date'}
+        name: {$ref: '#/components/schemas/Name'}
     HomeLeave:
       type: object
+      description: For managers, the pending requests that they may decide
+      required: [approvalCount]
+      properties:
+        approvalCount: {type: integer}
+        oldestCreatedAt: {type: string, format: date-time}
     MemberUpdate:
       type: object
       properties:
