@@ -90,12 +90,17 @@ func normalizeModules(modules []api.Module) Modules {
 }
 
 // checkTimeZone refuses a zone that Go accepts and PostgreSQL, which also computes local days,
-// does not know. After a refusal tx can only be rolled back.
+// does not know or reads differently: it takes "CET" for a fixed offset. After a refusal tx can
+// only be rolled back.
 func checkTimeZone(tx *gorm.DB, timeZone string) error {
-	err := tx.WithContext(database.AcrossCompanies(tx.Statement.Context)).Exec("SELECT now() AT TIME ZONE ?", timeZone).Error
 	const invalidParameterValueCode = "22023"
+	refusal := apperror.NewInvalidField("timeZone", "This time zone isn’t available. Pick a nearby city.")
+	if timeZone != "UTC" && !strings.Contains(timeZone, "/") {
+		return refusal
+	}
+	err := tx.WithContext(database.AcrossCompanies(tx.Statement.Context)).Exec("SELECT now() AT TIME ZONE ?", timeZone).Error
 	if postgresError, ok := errors.AsType[*pgconn.PgError](err); ok && postgresError.Code == invalidParameterValueCode {
-		return apperror.NewInvalidField("timeZone", "This time zone isn’t available. Pick a nearby city.")
+		return refusal
 	}
 	if err != nil {
 		return fmt.Errorf("check time zone %q: %w", timeZone, err)
