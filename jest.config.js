@@ -1,0 +1,17 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const createProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  testMatch: ['**/*.test.js'],
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+  moduleNameMapper: { '^yaml$': '<rootDir>/node_modules/yaml/dist/index.js' },
+  // These packages ship ES modules only, so they join the preset's list of those to transform.
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', '(?!(immer|react-redux|gifted-charts-core|'),
+  ),
+});
+
+module.exports = { projects: [createProject('ios'), createProject('android')], testTimeout: 60_000 };

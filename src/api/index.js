@@ -1,0 +1,7 @@
+export { ApiError, getErrorMessage } from './ApiError';
+export { useApiMutation } from './useApiMutation';
+export { useApiQuery } from './useApiQuery';
+export { useLiveMessage } from './useLiveMessage';
+export { useRecord } from './useRecord';
+export { useRecordList } from './useRecordList';
+export { POLL_INTERVAL_MS } from './useScreenQuery';

@@ -1,0 +1,41 @@
+// A cached list is the server's answer `{ items, nextCursor, syncedAt, ... }` for all pages loaded so
+// far, plus `loadedOn`, the company's date of its last full load.
+
+/** Returns `items` with `changedItems` replacing or following them, and without `deletedIds`. */
+export function mergeItems(items, changedItems, deletedIds = []) {
+  if (changedItems.length === 0 && deletedIds.length === 0) return items;
+  const itemsById = new Map(items.map((item) => [item.id, item]));
+  deletedIds.forEach((id) => itemsById.delete(id));
+  changedItems.forEach((item) => itemsById.set(item.id, item));
+  return [...itemsById.values()];
+}
+
+/** The list keeps its `syncedAt`, because its earlier pages are only as current as that. */
+export function appendPage(list, page) {
+  return { ...list, items: mergeItems(list.items, page.items), nextCursor: page.nextCursor };
+}
+
+async function fetchFromStart({ fetchPage, today, loadsAllPages }) {
+  let list = { ...(await fetchPage({})), loadedOn: today };
+  while (loadsAllPages && list.nextCursor)
+    list = appendPage(list, await fetchPage({ cursor: list.nextCursor }));
+  return list;
+}
+
+/**
+ * Brings a list up to date with `since`. It loads from the start if nothing is cached, if the
+ * changes exceed one page, and once a day, for fields such as `overdue` that depend on the date.
+ */
+export async function syncList({ getCachedList, fetchPage, today, loadsAllPages }) {
+  const before = getCachedList();
+  if (before?.loadedOn === today) {
+    const changes = await fetchPage({ since: before.syncedAt });
+    // A page or a saved record may have been added while the request was under way.
+    const cached = getCachedList() ?? before;
+    if (!changes.nextCursor) {
+      const items = mergeItems(cached.items, changes.items, changes.deletedIds);
+      return { ...changes, items, deletedIds: [], nextCursor: cached.nextCursor, loadedOn: today };
+    }
+  }
+  return fetchFromStart({ fetchPage, today, loadsAllPages });
+}

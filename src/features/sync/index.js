@@ -1,0 +1,2 @@
+export { ChangeRow } from './components/ChangeRow';
+export { SyncToast } from './components/SyncToast';

@@ -1,0 +1,29 @@
+// Quantities and money are decimal strings. Calculate with big.js; `Number` is only for display.
+import Big from 'big.js';
+
+const LOCALE = 'en-GB';
+const quantityFormat = new Intl.NumberFormat(LOCALE, { maximumFractionDigits: 3 });
+
+/** Reads "1,5" or "1.5" as "1.5". Returns null unless `text` is 0 or more with at most `scale` decimals. */
+export function parseDecimal(text, scale) {
+  const normalized = String(text ?? '')
+    .trim()
+    .replace(',', '.');
+  if (!/^(\d{1,9}\.?\d*|\.\d+)$/.test(normalized)) return null;
+  const value = new Big(normalized);
+  return value.round(scale).eq(value) ? value.toFixed() : null;
+}
+
+/** "1,240" or "7.5". */
+export const formatNumber = (value) => quantityFormat.format(Number(value));
+
+/** "£27.83", or "£28" with `isRounded`. */
+export function formatMoney(value, currency, { isRounded = false } = {}) {
+  const digits = isRounded ? { minimumFractionDigits: 0, maximumFractionDigits: 0 } : {};
+  return new Intl.NumberFormat(LOCALE, { style: 'currency', currency, ...digits }).format(Number(value));
+}
+
+/** "1 day" or "3 days". */
+export function formatCount(count, singular, plural = `${singular}s`) {
+  return `${formatNumber(count)} ${Number(count) === 1 ? singular : plural}`;
+}

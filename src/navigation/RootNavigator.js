@@ -1,0 +1,74 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useSelector } from 'react-redux';
+
+import { AreasContext, SectionSlot } from '../components';
+import { SessionProvider } from '../runtime/SessionContext';
+import { useServerSync } from '../runtime/useServerSync';
+import { AREAS } from '../screens/areas';
+import { useTheme } from '../theme';
+import { AccessGuard } from './AccessGuard';
+import { MainTabs } from './MainTabs';
+
+const Stack = createNativeStackNavigator();
+
+const ROUTES = AREAS.flatMap((area) => area.routes ?? []);
+
+// A modal is a card that slides up, because on iOS a native modal would cover sheets and toasts.
+const MODAL_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false };
+
+function renderRoutes(authStatus) {
+  return ROUTES.filter((route) => (route.authStatus ?? 'signedIn') === authStatus).map((route) => (
+    <Stack.Screen
+      key={route.name}
+      name={route.name}
+      component={route.Component}
+      options={route.isModal ? MODAL_OPTIONS : undefined}
+      layout={({ children }) =>
+        authStatus === 'signedIn' ? <AccessGuard route={route}>{children}</AccessGuard> : children
+      }
+    />
+  ));
+}
+
+function SignedInStack() {
+  useServerSync();
+  return (
+    <AreasContext value={AREAS}>
+      <BottomSheetModalProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={MainTabs} />
+          {renderRoutes('signedIn')}
+        </Stack.Navigator>
+        <SectionSlot name="root" />
+      </BottomSheetModalProvider>
+    </AreasContext>
+  );
+}
+
+/** Each auth status has its own container, so that no screen or sheet outlives a sign-out. */
+export function RootNavigator({ initialState, onReady }) {
+  const { status, member, company } = useSelector((state) => state.auth);
+  const theme = useTheme();
+  if (status === 'restoring') return null;
+  return (
+    <NavigationContainer
+      key={status}
+      theme={theme.navigation}
+      initialState={initialState}
+      onReady={onReady}
+      documentTitle={{ enabled: false }}
+    >
+      {status === 'signedIn' ? (
+        <SessionProvider member={member} company={company}>
+          <SignedInStack />
+        </SessionProvider>
+      ) : (
+        <BottomSheetModalProvider>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>{renderRoutes(status)}</Stack.Navigator>
+        </BottomSheetModalProvider>
+      )}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,29 @@
+import { CameraView, useCameraPermissions } from 'expo-camera';
+
+const PRODUCT_BARCODE_TYPES = [
+  'ean13',
+  'ean8',
+  'upc_a',
+  'upc_e',
+  'code128',
+  'code39',
+  'itf14',
+  'datamatrix',
+  'qr',
+];
+
+/** Calls `onCode(text)` for every frame that shows a code, and reads none while `onCode` is undefined. */
+function Scanner({ onCode, isTorchOn, readsProductBarcodes, style }) {
+  return (
+    <CameraView
+      style={style}
+      facing="back"
+      enableTorch={isTorchOn}
+      barcodeScannerSettings={{ barcodeTypes: readsProductBarcodes ? PRODUCT_BARCODE_TYPES : ['qr'] }}
+      onBarcodeScanned={onCode && ((result) => onCode(result.data))}
+    />
+  );
+}
+
+/** `usePermission()` returns `[permission, requestPermission, reloadPermission]`, as expo-camera's hook does. */
+export const camera = { Scanner, usePermission: useCameraPermissions };

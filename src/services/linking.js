@@ -1,0 +1,3 @@
+import { openSettings, openURL } from 'expo-linking';
+
+export const linking = { openSettings, openUrl: openURL };

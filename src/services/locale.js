@@ -1,0 +1,6 @@
+import { getCalendars, getLocales } from 'expo-localization';
+
+export const locale = {
+  getTimeZone: () => getCalendars()[0].timeZone,
+  getCurrency: () => getLocales()[0].currencyCode,
+};

@@ -1,0 +1,18 @@
+import NetInfo from '@react-native-community/netinfo';
+
+/** "Online" means that the API answers. By default NetInfo would probe a Google host instead. */
+export function createNetwork(apiUrl) {
+  NetInfo.configure({
+    useNativeReachability: false,
+    reachabilityUrl: `${apiUrl}/healthz`,
+    reachabilityMethod: 'GET',
+    reachabilityTest: async (response) => response.status === 200,
+  });
+  return {
+    /** Calls `onChange(isOnline)` now and on every change. Returns the function that unsubscribes. */
+    subscribe: (onChange) =>
+      NetInfo.addEventListener((state) =>
+        onChange(state.isConnected !== false && state.isInternetReachable !== false),
+      ),
+  };
+}

@@ -1,0 +1,72 @@
+const createTone = (text, soft, graphic) => ({ text, soft, graphic });
+
+/** The same in both themes. */
+const fixedColors = {
+  colorOnPrimary: '#1C0F08',
+  colorOnHero: '#1C0F08',
+  colorHeroButton: '#151A24',
+  colorOnHeroButton: '#FFFFFF',
+  colorHeroDecoration: 'rgba(255, 255, 255, 0.11)',
+  colorHeroTrack: 'rgba(255, 255, 255, 0.4)',
+  colorScrim: 'rgba(13, 16, 22, 0.56)',
+  colorWhite: '#FFFFFF',
+  colorInk: '#151A24',
+};
+
+export const lightColors = {
+  ...fixedColors,
+  colorBackground: '#F4F6F9',
+  colorSurface: '#FFFFFF',
+  colorSurfaceMuted: '#ECEFF4',
+  colorSurfaceRaised: '#FFFFFF',
+  colorBorder: '#E3E7EE',
+  colorBorderStrong: '#828C9E',
+  colorText: '#151A24',
+  colorTextSecondary: '#586174',
+  colorInverse: '#151A24',
+  colorOnInverse: '#FFFFFF',
+  colorPrimary: '#FF7A38',
+  colorHeroStart: '#FFB066',
+  colorHeroEnd: '#FF6B2E',
+  colorOnDanger: '#FFFFFF',
+  colorHalo: '#F7E0CB',
+  tones: {
+    primary: createTone('#C23A00', '#FFF0E6', '#F16733'),
+    success: createTone('#0B7A45', '#E2F7EB', '#14A05C'),
+    warning: createTone('#8A5A00', '#FFF4CF', '#C98500'),
+    danger: createTone('#C81A38', '#FFEBEE', '#E5314F'),
+    info: createTone('#1D57D8', '#E6EFFF', '#3578F6'),
+    teal: createTone('#06727D', '#DCF5F6', '#0A9FAE'),
+    violet: createTone('#6B3FD4', '#F0EAFF', '#8B5CF6'),
+    neutral: createTone('#4A5365', '#ECEFF4', '#828C9E'),
+  },
+};
+
+export const darkColors = {
+  ...fixedColors,
+  colorBackground: '#0D1016',
+  colorSurface: '#181C25',
+  colorSurfaceMuted: '#242A36',
+  colorSurfaceRaised: '#363E4E',
+  colorBorder: '#2B3240',
+  colorBorderStrong: '#737E92',
+  colorText: '#F3F5F9',
+  colorTextSecondary: '#A5AEBF',
+  colorInverse: '#F3F5F9',
+  colorOnInverse: '#151A24',
+  colorPrimary: '#FF8647',
+  colorHeroStart: '#FFA45C',
+  colorHeroEnd: '#F5642B',
+  colorOnDanger: '#1C0F08',
+  colorHalo: '#38231A',
+  tones: {
+    primary: createTone('#FF9D68', '#38231A', '#FF8647'),
+    success: createTone('#5BD896', '#142F24', '#3CCB82'),
+    warning: createTone('#F8CB55', '#342B13', '#F5BE32'),
+    danger: createTone('#FF8C9A', '#3B1A22', '#FF6B7E'),
+    info: createTone('#8DB4FF', '#192846', '#6A9DFF'),
+    teal: createTone('#5ED5DF', '#122F35', '#36C5D2'),
+    violet: createTone('#BDA6FF', '#2A2148', '#A688FF'),
+    neutral: createTone('#BCC4D2', '#272E3B', '#737E92'),
+  },
+};
