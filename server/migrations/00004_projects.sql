@@ -17,7 +17,7 @@ CREATE TABLE projects (
   changed_at timestamptz NOT NULL,
   PRIMARY KEY (company_id, id),
   FOREIGN KEY (company_id, created_by) REFERENCES members,
-  FOREIGN KEY (company_id, customer_id) REFERENCES customers ON DELETE SET NULL (customer_id)
+  FOREIGN KEY (company_id, customer_id) REFERENCES customers
 );
 CREATE INDEX ON projects (company_id, changed_at);
 CREATE INDEX ON projects (company_id, coalesce(deadline, 'infinity'), id);
