@@ -1,20 +1,19 @@
 package asset_test
 
 import (
+	"net/http"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 
 	"shiftyard/server/api"
 	"shiftyard/server/internal/apitest"
-	"shiftyard/server/internal/database"
 )
 
 // addBooking books the asset from 07:00 to 15:00 on date.
 func addBooking(company *apitest.Company, booked api.Asset, date string) {
-	company.Server.Exec(
-		`INSERT INTO assignments (company_id, id, asset_id, starts_at, ends_at, updated_at) VALUES (?, ?, ?, ?, ?, now())`,
-		company.ID, database.NewID(), booked.ID, apitest.ParseTime(date+" 07:00"), apitest.ParseTime(date+" 15:00"))
+	body := apitest.JSON{"assetId": booked.ID, "start": apitest.ParseTime(date + " 07:00"), "end": apitest.ParseTime(date + " 15:00")}
+	company.Manager.Post("/assignments", body).RequireStatus(http.StatusCreated)
 }
 
 func listBookings(company *apitest.Company) []api.NextAssetBooking {

@@ -40,18 +40,29 @@ func TestQueueShowsTheBalanceAfterApprovalForEachYear(t *testing.T) {
 
 func TestQueueCountsShiftsDuringTheLeave(t *testing.T) {
 	company := newCompany(t)
-	addShift(company, nil, "2027-06-07 07:00", "2027-06-07 12:00")
-	addShift(company, nil, "2027-06-07 13:00", "2027-06-07 16:00")
-	addShift(company, nil, "2027-06-08 22:00", "2027-06-09 06:00")
-	addShift(company, nil, "2027-06-09 07:00", "2027-06-09 12:00")
+	addShift(company, "2027-06-07 07:00", "2027-06-07 12:00")
+	addShift(company, "2027-06-07 13:00", "2027-06-07 16:00")
+	addShift(company, "2027-06-08 22:00", "2027-06-09 06:00")
+	addShift(company, "2027-06-09 07:00", "2027-06-09 12:00")
 	createRequest(company.Employee, "2027-06-07", "2027-06-08", apitest.JSON{"startsAtNoon": true})
 
 	assert.Equal(t, []api.LeaveClash{{ShiftCount: 2}}, getFirstImpact(company).Clashes)
 }
 
+func TestQueueNamesTheProjectOfAClashOnlyWhileProjectsIsOn(t *testing.T) {
+	company := newCompany(t)
+	project := apitest.Decode[api.Project](company.Manager.Post("/projects", apitest.JSON{"name": "Riverside"}))
+	addShift(company, "2027-06-07 07:00", "2027-06-07 12:00", apitest.JSON{"projectId": project.ID})
+	createRequest(company.Employee, "2027-06-07", "2027-06-08")
+
+	assert.Equal(t, []api.LeaveClash{{ProjectName: new("Riverside"), ShiftCount: 1}}, getFirstImpact(company).Clashes)
+	company.DisableModules(api.ModuleProjects)
+	assert.Equal(t, []api.LeaveClash{{ShiftCount: 1}}, getFirstImpact(company).Clashes)
+}
+
 func TestQueueShowsNoClashesWhileResourcesIsOff(t *testing.T) {
 	company := newCompany(t)
-	addShift(company, nil, "2027-06-07 07:00", "2027-06-07 12:00")
+	addShift(company, "2027-06-07 07:00", "2027-06-07 12:00")
 	createRequest(company.Employee, "2027-06-07", "2027-06-08")
 
 	company.DisableModules(api.ModuleResources)

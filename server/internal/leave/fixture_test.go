@@ -3,13 +3,13 @@ package leave_test
 import (
 	"fmt"
 	"maps"
+	"net/http"
 	"testing"
 
 	"github.com/google/uuid"
 
 	"shiftyard/server/api"
 	"shiftyard/server/internal/apitest"
-	"shiftyard/server/internal/database"
 	"shiftyard/server/internal/propertytest"
 )
 
@@ -69,9 +69,11 @@ func setAllowance(company *apitest.Company, days any) *apitest.Response {
 	return company.Admin.Patch("/members/"+company.Employee.MemberID.String()+"/leave-allowance", apitest.JSON{"days": days})
 }
 
-// addShift assigns the employee from start to end, in the company's zone. projectID may be nil.
-func addShift(company *apitest.Company, projectID *uuid.UUID, start, end string) {
-	company.Server.Exec(
-		`INSERT INTO assignments (company_id, id, member_id, project_id, starts_at, ends_at, updated_at) VALUES (?, ?, ?, ?, ?, ?, now())`,
-		company.ID, database.NewID(), company.Employee.MemberID, projectID, apitest.ParseTime(start), apitest.ParseTime(end))
+// addShift assigns the employee from start to end, in the company's zone.
+func addShift(company *apitest.Company, start, end string, overrides ...apitest.JSON) {
+	body := apitest.JSON{"memberId": company.Employee.MemberID, "start": apitest.ParseTime(start), "end": apitest.ParseTime(end)}
+	for _, override := range overrides {
+		maps.Copy(body, override)
+	}
+	company.Manager.Post("/assignments", body).RequireStatus(http.StatusCreated)
 }

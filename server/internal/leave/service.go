@@ -11,6 +11,7 @@ import (
 	"shiftyard/server/internal/apperror"
 	"shiftyard/server/internal/audit"
 	"shiftyard/server/internal/edit"
+	"shiftyard/server/internal/gamification"
 	"shiftyard/server/internal/optional"
 )
 
@@ -117,7 +118,20 @@ func saveStatus(tx *gorm.DB, request *Request, action string) error {
 	if err := audit.Record(tx, action, RequestEntity, request.ID); err != nil {
 		return err
 	}
+	if err := syncStreakAwards(tx, *request); err != nil {
+		return err
+	}
 	return notifyRequester(tx, *request)
+}
+
+// syncStreakAwards recalculates the member's streak after a decision on days that have begun,
+// because approved leave does not break it.
+func syncStreakAwards(tx *gorm.DB, request Request) error {
+	actor := access.FromTx(tx)
+	if request.DecidedAt == nil || request.StartDate.After(actor.Today()) {
+		return nil
+	}
+	return gamification.SyncAttendanceAwards(tx, request.MemberID, request.StartDate.Start(actor.Company.Location))
 }
 
 func newNotPendingError(request Request) error {
