@@ -33,6 +33,17 @@ type Contact struct {
 	Email      *string
 }
 
+func newContact(tx *gorm.DB, body api.ContactCreate) Contact {
+	return Contact{
+		Record:     edit.NewRecord(tx, body.ID),
+		CustomerID: body.CustomerID,
+		Name:       strings.TrimSpace(body.Name),
+		JobTitle:   toOptionalText(body.JobTitle),
+		Phone:      toOptionalText(body.Phone),
+		Email:      toOptionalText(body.Email),
+	}
+}
+
 func (c Contact) toAPI() api.Contact {
 	return api.Contact{
 		ID:         c.ID,
@@ -65,14 +76,7 @@ func (s service) createContact(ctx context.Context, body api.ContactCreate) (con
 		if err := edit.RefuseDeleted(tx, "contacts", body.ID); err != nil {
 			return err
 		}
-		contact = Contact{
-			Record:     edit.NewRecord(tx, body.ID),
-			CustomerID: body.CustomerID,
-			Name:       strings.TrimSpace(body.Name),
-			JobTitle:   toOptionalText(body.JobTitle),
-			Phone:      toOptionalText(body.Phone),
-			Email:      toOptionalText(body.Email),
-		}
+		contact = newContact(tx, body)
 		if err := tx.Create(&contact).Error; err != nil {
 			return fmt.Errorf("create contact %s: %w", contact.ID, err)
 		}

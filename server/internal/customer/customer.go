@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/oapi-codegen/nullable"
+	"gorm.io/gorm"
 
 	"shiftyard/server/api"
 	"shiftyard/server/internal/edit"
@@ -15,9 +16,6 @@ import (
 
 // Entity names a customer in the audit log and in live updates.
 const Entity = "customer"
-
-// DefaultStage is the stage of a customer that is created without one.
-const DefaultStage = api.CustomerStageLead
 
 // Customer is a firm or a person that the company works for, or hopes to.
 type Customer struct {
@@ -31,6 +29,19 @@ type Customer struct {
 	SearchText          string
 	LastInteractionKind *api.InteractionKind `gorm:"->"`
 	LastInteractionAt   *time.Time           `gorm:"->"`
+}
+
+func newCustomer(tx *gorm.DB, body api.CustomerCreate) Customer {
+	customer := Customer{
+		Record:  edit.NewRecord(tx, body.ID),
+		Name:    strings.TrimSpace(body.Name),
+		Phone:   toOptionalText(body.Phone),
+		Email:   toOptionalText(body.Email),
+		Address: toOptionalText(body.Address),
+		Stage:   optional.GetOrDefault(body.Stage, api.CustomerStageLead),
+	}
+	customer.deriveSearchColumns()
+	return customer
 }
 
 // deriveSearchColumns sets SortName and SearchText. The phone number is also stored as bare

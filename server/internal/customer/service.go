@@ -4,7 +4,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -71,15 +70,7 @@ func (s service) createCustomer(ctx context.Context, body api.CustomerCreate) (c
 		if err := edit.RefuseDeleted(tx, "customers", body.ID); err != nil {
 			return err
 		}
-		customer = Customer{
-			Record:  edit.NewRecord(tx, body.ID),
-			Name:    strings.TrimSpace(body.Name),
-			Phone:   toOptionalText(body.Phone),
-			Email:   toOptionalText(body.Email),
-			Address: toOptionalText(body.Address),
-			Stage:   optional.GetOrDefault(body.Stage, DefaultStage),
-		}
-		customer.deriveSearchColumns()
+		customer = newCustomer(tx, body)
 		if err := tx.Create(&customer).Error; err != nil {
 			return fmt.Errorf("create customer %s: %w", customer.ID, err)
 		}
