@@ -109,6 +109,80 @@ paths:
           content:
             application/json: {schema: {$ref: '#/components/schemas/NextAssetBookingList'}}
         default: {$ref: '#/components/responses/Error'}
+  /attendance/scan:
+    post:
+      operationId: recordScan
+      summary: Clock in or out with a site's code
+      description: >-
+        Refusals are 422 `invalid_qr_payload`, 422 `expired` and 409 `scan_too_old`.
+      x-roles: [admin, manager, employee]
+      x-module: [attendance]
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/ScanCreate'}}}
+      responses:
+        '200':
+          description: The event that the scan yielded or repeated
+          content: {application/json: {schema: {$ref: '#/components/schemas/ScanResult'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /attendance/events:
+    get:
+      operationId: listAttendanceEvents
+      summary: One member's clock-ins and clock-outs, oldest first
+      description: Events are derived, so a client reloads a range and does not ask for changes.
+      x-roles: [admin, manager, employee]
+      x-module: [attendance]
+      parameters:
+        - $ref: '#/components/parameters/TimesheetMemberID'
+        - {name: from, in: query, schema: {$ref: '#/components/schemas/Date'}}
+        - {name: to, in: query, schema: {$ref: '#/components/schemas/Date'}}
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of events
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/AttendanceEventList'}}
+        default: {$ref: '#/components/responses/Error'}
+  /attendance/timesheet:
+    get:
+      operationId: getTimesheet
+      summary: One member's hours, work sessions and scans, for at most 62 days
+      x-roles: [admin, manager, employee]
+      x-module: [attendance]
+      parameters:
+        - $ref: '#/components/parameters/TimesheetMemberID'
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
+      responses:
+        '200':
+          description: The timesheet
+          content: {application/json: {schema: {$ref: '#/components/schemas/Timesheet'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /attendance/work-sessions/{id}:
+    get:
+      operationId: getWorkSession
+      summary: One work session; an employee reads only their own
+      x-roles: [admin, manager, employee]
+      x-module: [attendance]
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The work session
+          content: {application/json: {schema: {$ref: '#/components/schemas/WorkSession'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /attendance/on-site:
+    get:
+      operationId: getOnSite
+      summary: Who is clocked in, and who is scheduled and is not
+      x-roles: [admin, manager]
+      x-module: [attendance]
+      responses:
+        '200':
+          description: The people, by project or site
+          content: {application/json: {schema: {$ref: '#/components/schemas/OnSite'}}}
+        default: {$ref: '#/components/responses/Error'}
   /auth/signup:
     post:
       operationId: signUp
@@ -262,6 +336,80 @@ paths:
         '200':
           description: The company
           content: {application/json: {schema: {$ref: '#/components/schemas/Company'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /attendance/corrections:
+    get:
+      operationId: getCorrectionHistory
+      summary: The corrections and correction requests of one member's timesheet
+      x-roles: [admin, manager, employee]
+      x-module: [attendance]
+      parameters:
+        - $ref: '#/components/parameters/TimesheetMemberID'
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
+      responses:
+        '200':
+          description: Both lists, oldest first
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/CorrectionHistory'}}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createCorrection
+      summary: Confirm or repair a timesheet; only an admin may do so for their own
+      x-roles: [admin, manager]
+      x-module: [attendance]
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/CorrectionCreate'}}}
+      responses:
+        '201':
+          description: The correction
+          content: {application/json: {schema: {$ref: '#/components/schemas/Correction'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /attendance/correction-requests:
+    post:
+      operationId: createCorrectionRequest
+      summary: Ask the managers to repair a day of one's own timesheet
+      x-roles: [admin, manager, employee]
+      x-module: [attendance]
+      requestBody:
+        required: true
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/CorrectionRequestCreate'}}
+      responses:
+        '201':
+          description: The request
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/CorrectionRequest'}}
+        default: {$ref: '#/components/responses/Error'}
+  /attendance/correction-requests/{id}/close:
+    post:
+      operationId: closeCorrectionRequest
+      summary: Mark a request as resolved, or decline it with a reply
+      x-roles: [admin, manager]
+      x-module: [attendance]
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/CorrectionRequestClose'}}
+      responses:
+        '200':
+          description: The request
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/CorrectionRequest'}}
+        default: {$ref: '#/components/responses/Error'}
+  /attendance/review:
+    get:
+      operationId: getTimesheetReview
+      summary: The oldest 200 unconfirmed work sessions and open requests that the caller can decide
+      x-roles: [admin, manager]
+      x-module: [attendance]
+      responses:
+        '200':
+          description: Both lists, oldest first
+          content: {application/json: {schema: {$ref: '#/components/schemas/TimesheetReview'}}}
         default: {$ref: '#/components/responses/Error'}
   /customers:
     get:
@@ -1615,6 +1763,75 @@ paths:
           content:
             application/json: {schema: {$ref: '#/components/schemas/ProjectResources'}}
         default: {$ref: '#/components/responses/Error'}
+  /sites:
+    get:
+      operationId: listSites
+      summary: The attendance sites, by name
+      x-roles: [admin, manager, employee]
+      x-module: [attendance]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Since'
+      responses:
+        '200':
+          description: A page of sites
+          content: {application/json: {schema: {$ref: '#/components/schemas/SiteList'}}}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createSite
+      summary: Add a site, with a new secret
+      x-roles: [admin]
+      x-module: [attendance]
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/SiteCreate'}}}
+      responses:
+        '201':
+          description: The site
+          content: {application/json: {schema: {$ref: '#/components/schemas/Site'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /sites/{id}:
+    get:
+      operationId: getSite
+      summary: One site, with its secret
+      x-roles: [admin]
+      x-module: [attendance]
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The site
+          content: {application/json: {schema: {$ref: '#/components/schemas/Site'}}}
+        default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: updateSite
+      summary: Rename a site, or switch it on or off
+      x-roles: [admin]
+      x-module: [attendance]
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/SiteUpdate'}}}
+      responses:
+        '200':
+          description: The site
+          content: {application/json: {schema: {$ref: '#/components/schemas/Site'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /sites/{id}/replace-secret:
+    post:
+      operationId: replaceSiteSecret
+      summary: Replace the secret, so that the codes of every existing display are refused
+      x-roles: [admin]
+      x-module: [attendance]
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The site, with its new secret
+          content: {application/json: {schema: {$ref: '#/components/schemas/Site'}}}
+        default: {$ref: '#/components/responses/Error'}
 components:
   securitySchemes:
     bearerAuth: {type: http, scheme: bearer, bearerFormat: JWT}
@@ -1634,6 +1851,11 @@ components:
     Search: {name: search, in: query, schema: {type: string, maxLength: 200}}
     From: {name: from, in: query, required: true, schema: {$ref: '#/components/schemas/Date'}}
     To: {name: to, in: query, required: true, schema: {$ref: '#/components/schemas/Date'}}
+    TimesheetMemberID:
+      name: memberId
+      in: query
+      description: The caller by default. An employee cannot name anyone else
+      schema: {type: string, format: uuid}
     PointsMemberID:
       name: memberId
       in: query
@@ -1820,8 +2042,176 @@ components:
       properties:
         serviceDueCount: {type: integer}
         serviceDueNames: {type: array, description: The most urgent ones, items: {type: string}}
+    ScanCreate:
+      type: object
+      required: [payload, deviceTime]
+      properties:
+        id: {type: string, format: uuid}
+        payload: {type: string, description: '`ecs:<siteId>:<timeslot>:<hmac>`'}
+        deviceTime: {type: string, format: date-time}
+    AttendanceEventType: {type: string, enum: [in, out]}
+    AttendanceEventSource: {type: string, enum: [qr, auto_close, correction]}
+    AttendanceEvent:
+      type: object
+      required: [id, memberId, workSessionId, type, at, source, isOfflineScan]
+      properties:
+        id: {type: string, format: uuid}
+        memberId: {type: string, format: uuid}
+        workSessionId: {type: string, format: uuid}
+        siteId: {type: string, format: uuid}
+        type: {$ref: '#/components/schemas/AttendanceEventType'}
+        at: {type: string, format: date-time}
+        source: {$ref: '#/components/schemas/AttendanceEventSource'}
+        receivedAt: {type: string, format: date-time}
+        isOfflineScan: {type: boolean}
+    AttendanceEventList:
+      type: object
+      required: [items, nextCursor, deletedIds, syncedAt]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/AttendanceEvent'}}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
+        deletedIds: {$ref: '#/components/schemas/DeletedIDs'}
+        syncedAt: {type: string, format: date-time}
+    ScanResult:
+      type: object
+      required:
+        - id
+        - memberId
+        - siteId
+        - siteName
+        - type
+        - at
+        - source
+        - receivedAt
+        - isOfflineScan
+        - isDuplicateScan
+      properties:
+        id: {type: string, format: uuid}
+        memberId: {type: string, format: uuid}
+        siteId: {type: string, format: uuid}
+        siteName: {type: string}
+        type: {$ref: '#/components/schemas/AttendanceEventType'}
+        at: {type: string, format: date-time}
+        source: {$ref: '#/components/schemas/AttendanceEventSource'}
+        receivedAt: {type: string, format: date-time}
+        isOfflineScan: {type: boolean}
+        isDuplicateScan:
+          type: boolean
+          description: >-
+            The scan yielded no event: it repeats the event that the other fields describe, or, without `workSession`, a manager's correction already accounts for its time
+        workSession: {$ref: '#/components/schemas/WorkSession'}
+        shift: {$ref: '#/components/schemas/AttendanceShift'}
+    AttendanceShift:
+      type: object
+      required: [startsAt, endsAt]
+      properties:
+        startsAt: {type: string, format: date-time}
+        endsAt: {type: string, format: date-time}
+        projectId: {type: string, format: uuid}
+        projectName: {type: string}
+    WorkSession:
+      type: object
+      required:
+        - id
+        - memberId
+        - date
+        - startedAt
+        - isAutoClosed
+        - isUnconfirmed
+        - isOffline
+        - isCorrected
+        - isFixed
+      properties:
+        id: {type: string, format: uuid}
+        memberId: {type: string, format: uuid}
+        siteId: {type: string, format: uuid}
+        date: {$ref: '#/components/schemas/Date'}
+        startedAt: {type: string, format: date-time}
+        endedAt: {type: string, format: date-time, description: Absent while clocked in}
+        autoCloseAt: {type: string, format: date-time, description: Only while clocked in}
+        clockInScanId: {type: string, format: uuid}
+        clockOutScanId: {type: string, format: uuid}
+        isAutoClosed: {type: boolean}
+        isUnconfirmed: {type: boolean}
+        isOffline: {type: boolean}
+        isCorrected: {type: boolean}
+        isFixed: {type: boolean, description: A manager has set or confirmed the times}
+        shiftStartsAt: {type: string, format: date-time}
+        isOnTime: {type: boolean, description: Only on the first clock-in for a shift}
+    ScanStatus: {type: string, enum: [active, voided, replaced]}
+    TimesheetScan:
+      type: object
+      required: [id, siteId, at, receivedAt, isOffline, status]
+      properties:
+        id: {type: string, format: uuid}
+        siteId: {type: string, format: uuid}
+        at: {type: string, format: date-time}
+        receivedAt: {type: string, format: date-time}
+        isOffline: {type: boolean}
+        status: {$ref: '#/components/schemas/ScanStatus'}
+    TimesheetDay:
+      type: object
+      required: [date, durationSeconds, unconfirmedSeconds]
+      properties:
+        date: {$ref: '#/components/schemas/Date'}
+        durationSeconds: {type: integer}
+        unconfirmedSeconds: {type: integer}
+    Timesheet:
+      type: object
+      description: The seconds count closed work sessions, split at the company's midnight
+      required: [memberId, totalSeconds, unconfirmedSeconds, days, workSessions, scans]
+      properties:
+        memberId: {type: string, format: uuid}
+        totalSeconds: {type: integer}
+        unconfirmedSeconds: {type: integer}
+        days: {type: array, items: {$ref: '#/components/schemas/TimesheetDay'}}
+        workSessions: {type: array, items: {$ref: '#/components/schemas/WorkSession'}}
+        scans: {type: array, items: {$ref: '#/components/schemas/TimesheetScan'}}
+    OnSitePerson:
+      type: object
+      required: [memberId]
+      properties:
+        memberId: {type: string, format: uuid}
+        siteId: {type: string, format: uuid}
+        clockedInAt: {type: string, format: date-time, description: Absent if not clocked in}
+        shiftStartsAt: {type: string, format: date-time}
+        shiftEndsAt: {type: string, format: date-time}
+    OnSiteGroup:
+      type: object
+      description: A project, a site, or, without `id`, the absent people of shifts without a project
+      required: [name, presentCount, absentCount]
+      properties:
+        id: {type: string, format: uuid}
+        name: {type: string}
+        presentCount: {type: integer}
+        absentCount: {type: integer}
+        people:
+          type: array
+          description: Absent people first. Home leaves this out
+          items: {$ref: '#/components/schemas/OnSitePerson'}
+          x-go-type-skip-optional-pointer: true
+    OnSite:
+      type: object
+      required: [presentCount, scheduledCount, absentCount, latestMemberIds, groups]
+      properties:
+        presentCount: {type: integer}
+        scheduledCount: {type: integer}
+        absentCount: {type: integer, description: Scheduled and not clocked in}
+        latestMemberIds:
+          type: array
+          description: The last three people to clock in
+          items: {type: string, format: uuid}
+        groups: {type: array, items: {$ref: '#/components/schemas/OnSiteGroup'}}
     HomeAttendance:
       type: object
+      required: [shifts]
+      properties:
+        latestWorkSession: {$ref: '#/components/schemas/WorkSession'}
+        shifts:
+          type: array
+          description: The caller's current and next shifts
+          items: {$ref: '#/components/schemas/AttendanceShift'}
+        onSite: {$ref: '#/components/schemas/OnSite'}
     AccountEmail: {type: string, minLength: 1, maxLength: 254, x-binding: address}
     NewPassword:
       type: string
@@ -1927,8 +2317,94 @@ components:
         leaveDaysPerYear: {type: integer}
         createdAt: {type: string, format: date-time}
         updatedAt: {type: string, format: date-time}
+    CorrectionKind:
+      type: string
+      enum: [confirm, correct_time, use_next_scan, void_scan, add_session, remove_session]
+    CorrectionCreate:
+      type: object
+      required: [kind, memberId]
+      properties:
+        id: {type: string, format: uuid}
+        kind: {$ref: '#/components/schemas/CorrectionKind'}
+        memberId: {type: string, format: uuid}
+        workSessionId: {type: string, format: uuid, description: 'All kinds but `add_session`'}
+        scanId: {type: string, format: uuid, description: 'For `void_scan`'}
+        siteId: {type: string, format: uuid, description: 'Optional, for `add_session`'}
+        startedAt:
+          type: string
+          format: date-time
+          description: For `add_session`; optional for `correct_time`
+        endedAt:
+          type: string
+          format: date-time
+          description: For `add_session`; optional for `correct_time`
+        reason: {type: string, maxLength: 5000, description: 'Optional only for `confirm`'}
+        requestId: {type: string, format: uuid, description: An open request that this resolves}
+    Correction:
+      type: object
+      required: [id, kind, memberId, date, workSessionId, createdBy, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        kind: {$ref: '#/components/schemas/CorrectionKind'}
+        memberId: {type: string, format: uuid}
+        date: {$ref: '#/components/schemas/Date'}
+        workSessionId: {type: string, format: uuid}
+        scanId: {type: string, format: uuid}
+        originalStartedAt: {type: string, format: date-time}
+        originalEndedAt: {type: string, format: date-time}
+        startedAt: {type: string, format: date-time}
+        endedAt: {type: string, format: date-time}
+        reason: {type: string}
+        createdBy: {type: string, format: uuid}
+        createdAt: {type: string, format: date-time}
+    CorrectionRequestStatus: {type: string, enum: [open, resolved, declined]}
+    CorrectionRequestCreate:
+      type: object
+      required: [date, message]
+      properties:
+        id: {type: string, format: uuid}
+        date: {$ref: '#/components/schemas/Date'}
+        message: {type: string, minLength: 1, maxLength: 5000}
+    CorrectionRequestClose:
+      type: object
+      required: [isDeclined]
+      properties:
+        isDeclined: {type: boolean}
+        reply: {type: string, maxLength: 5000, description: Required to decline}
+    CorrectionRequest:
+      type: object
+      required: [id, memberId, date, status, createdAt, updatedAt]
+      properties:
+        id: {type: string, format: uuid}
+        memberId: {type: string, format: uuid}
+        date: {$ref: '#/components/schemas/Date'}
+        message: {type: string}
+        status: {$ref: '#/components/schemas/CorrectionRequestStatus'}
+        reviewerId: {type: string, format: uuid}
+        reply: {type: string}
+        createdAt: {type: string, format: date-time}
+        updatedAt: {type: string, format: date-time}
+    CorrectionHistory:
+      type: object
+      required: [corrections, requests]
+      properties:
+        corrections: {type: array, items: {$ref: '#/components/schemas/Correction'}}
+        requests: {type: array, items: {$ref: '#/components/schemas/CorrectionRequest'}}
+    TimesheetReview:
+      type: object
+      required: [workSessions, requests]
+      properties:
+        workSessions: {type: array, items: {$ref: '#/components/schemas/WorkSession'}}
+        requests: {type: array, items: {$ref: '#/components/schemas/CorrectionRequest'}}
     HomeCorrections:
       type: object
+      description: For managers, what waits for their decision
+      required: [unconfirmedCount, openRequestCount]
+      properties:
+        unconfirmedCount: {type: integer}
+        oldestUnconfirmedAt: {type: string, format: date-time}
+        openRequestCount: {type: integer}
+        oldestRequestAt: {type: string, format: date-time}
     CustomerStage: {type: string, enum: [lead, prospect, active, lost]}
     InteractionKind: {type: string, enum: [note, call, meeting]}
     ContactPhone: {type: string, nullable: true, maxLength: 50}
@@ -3241,3 +3717,34 @@ components:
           description: Up to two members who work on the project at the same time
           items: {type: string, format: uuid}
         colleagueCount: {type: integer}
+    Site:
+      type: object
+      required: [id, name, active, updatedAt]
+      properties:
+        id: {type: string, format: uuid}
+        name: {type: string}
+        active: {type: boolean}
+        qrSecret: {type: string, description: Only for admins}
+        updatedAt: {type: string, format: date-time}
+        overwroteEdit: {type: boolean}
+    SiteCreate:
+      type: object
+      required: [name]
+      properties:
+        id: {type: string, format: uuid}
+        name: {$ref: '#/components/schemas/Name'}
+    SiteUpdate:
+      type: object
+      properties:
+        name: {$ref: '#/components/schemas/Name'}
+        active: {type: boolean}
+        updatedAt: {type: string, format: date-time}
+        previousValues: {$ref: '#/components/schemas/PreviousValues'}
+    SiteList:
+      type: object
+      required: [items, nextCursor, deletedIds, syncedAt]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Site'}}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
+        deletedIds: {$ref: '#/components/schemas/DeletedIDs'}
+        syncedAt: {type: string, format: date-time}

@@ -11,6 +11,7 @@ import (
 
 	"shiftyard/server/internal/access"
 	"shiftyard/server/internal/database"
+	"shiftyard/server/internal/gamification"
 	"shiftyard/server/internal/member"
 )
 
@@ -29,7 +30,7 @@ func Rederive(tx *gorm.DB, memberID uuid.UUID, from time.Time) error {
 	if err != nil {
 		return err
 	}
-	return syncAwards(tx, memberID, result.getStart(from))
+	return gamification.SyncAttendanceAwards(tx, memberID, result.getStart(from))
 }
 
 // lockMember serializes the writes to one member's timesheet.
@@ -37,10 +38,6 @@ func lockMember(tx *gorm.DB, memberID uuid.UUID) error {
 	if _, err := database.LockByID[member.Member](tx.Select("id"), memberID); err != nil {
 		return fmt.Errorf("lock member %s: %w", memberID, err)
 	}
-	return nil
-}
-
-func syncAwards(_ *gorm.DB, _ uuid.UUID, _ time.Time) error {
 	return nil
 }
 
@@ -67,7 +64,7 @@ func updateSessionsAndAwards(tx *gorm.DB, memberID uuid.UUID, from time.Time) (s
 	if err != nil || !update.hasPunctualityChange {
 		return update, err
 	}
-	return update, syncAwards(tx, memberID, update.getStart(from))
+	return update, gamification.SyncAttendanceAwards(tx, memberID, update.getStart(from))
 }
 
 // updateSessions derives the work sessions that a change at from can affect, and writes those that

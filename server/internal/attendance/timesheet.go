@@ -88,18 +88,17 @@ func listSessions(tx *gorm.DB, memberID uuid.UUID, start, end time.Time) ([]Work
 }
 
 // sumSeconds returns the time of the closed work sessions between start and end, and the part of
-// it that is unconfirmed. Each is rounded once.
+// it that is unconfirmed. Like the reports, it drops the fraction of a second from each instant.
 func sumSeconds(sessions []WorkSession, start, end time.Time) (totalSeconds, unconfirmedSeconds int) {
-	var total, unconfirmed time.Duration
 	for _, session := range sessions {
 		if session.EndedAt == nil {
 			continue
 		}
-		overlap := max(0, getEarlier(*session.EndedAt, end).Sub(getLater(session.StartedAt, start)))
-		total += overlap
+		overlap := int(max(0, getEarlier(*session.EndedAt, end).Unix()-getLater(session.StartedAt, start).Unix()))
+		totalSeconds += overlap
 		if session.IsUnconfirmed {
-			unconfirmed += overlap
+			unconfirmedSeconds += overlap
 		}
 	}
-	return int(total.Round(time.Second).Seconds()), int(unconfirmed.Round(time.Second).Seconds())
+	return totalSeconds, unconfirmedSeconds
 }
