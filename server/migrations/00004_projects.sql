@@ -48,6 +48,7 @@ CREATE INDEX ON tasks (company_id, coalesce(due_date, 'infinity'), id);
 CREATE INDEX ON tasks (company_id, project_id, coalesce(due_date, 'infinity'), id);
 CREATE INDEX ON tasks (company_id, assignee_id, coalesce(due_date, 'infinity'), id);
 CREATE INDEX ON tasks (company_id, project_id, assignee_id) WHERE status <> 'done';
+CREATE INDEX ON tasks (company_id, due_date) WHERE status <> 'done';
 CALL track_changes('tasks');
 
 -- +goose StatementBegin
@@ -58,14 +59,6 @@ BEGIN
   SET task_count = task_count + (TG_OP = 'INSERT')::int - (TG_OP = 'DELETE')::int,
     done_task_count = done_task_count + (NEW.status = 'done' IS TRUE)::int - (OLD.status = 'done' IS TRUE)::int
   WHERE company_id = coalesce(NEW.company_id, OLD.company_id) AND id = coalesce(NEW.project_id, OLD.project_id);
-  RETURN NULL;
-END $$;
-
--- mark_project_changed is for tables with a project_id from which a project derives a field.
-CREATE FUNCTION mark_project_changed() RETURNS trigger LANGUAGE plpgsql AS $$
-BEGIN
-  UPDATE projects SET changed_at = clock_timestamp()
-  WHERE company_id = coalesce(NEW.company_id, OLD.company_id) AND id IN (NEW.project_id, OLD.project_id);
   RETURN NULL;
 END $$;
 
