@@ -7,7 +7,7 @@ const WRITE_DELAY_MS = 300;
 const MAX_ENTRY_LENGTH = 600_000;
 const MAX_TOTAL_LENGTH = 3_000_000;
 
-const isSearch = (queryKey) => queryKey.some((part) => part?.search);
+const isSearch = (queryKey) => queryKey.some((part) => typeof part?.search === 'string');
 
 /** What a poll must change for the entry to be written again: a list's rows, or the whole answer. */
 const getContent = (data) => data?.items ?? data;

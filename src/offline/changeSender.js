@@ -19,10 +19,10 @@ function getRemainder(change, lostFields) {
 
 /**
  * Returns `sendChange(change, claimRefusal)`, which sends one change and stores what became of it. It
- * resolves to `{ record }` or `{ error }`. If `claimRefusal()` is true, a form is waiting and shows
+ * resolves to `{ record }` or `{ error, isPostponed }`. If `claimRefusal()` is true, a form is waiting and shows
  * the refusal itself, so the change leaves the queue without a notice.
  */
-export function createChangeSender({ api, queryClient, changeStore, createId }) {
+export function createChangeSender({ api, queryClient, changeStore, clock, createId }) {
   const addNotice = (change, status) =>
     changeStore.save({ ...change, id: createId(), sequence: change.sequence + 0.5, status });
 
@@ -59,6 +59,7 @@ export function createChangeSender({ api, queryClient, changeStore, createId }) 
 
   return async function sendChange(change, claimRefusal) {
     const { memberId, method, url, body } = change;
+    const sentAt = clock.getNow();
     let record;
     try {
       record = await api.request({ memberId, method, url, data: body });
@@ -67,6 +68,8 @@ export function createChangeSender({ api, queryClient, changeStore, createId }) 
       // The record is gone, as the user asked; an earlier attempt may have lost only its response.
       if (method === 'DELETE' && error.code === 'not_found') return handleSuccess(change, undefined);
       if (error.code === 'edit_conflict') return handleLostEdit(change, error);
+      const mayPassLater = error.code === change.grace?.errorCode && sentAt < change.grace?.until;
+      if (mayPassLater && !claimRefusal()) return { error, isPostponed: true };
       if (error.isRefusal) await handleRefusal(change, error, claimRefusal());
       else if (!error.isOutage)
         await changeStore.save({ ...change, status: ChangeStatus.Failed, error: { message: error.message } });

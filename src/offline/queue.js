@@ -15,7 +15,7 @@ const STORAGE_FULL_BODY = {
 
 /** The one path of every write that works offline: stored first, then sent in order, one at a time. */
 export function createQueue({ api, queryClient, store, changeStore, clock, createId }) {
-  const sendChange = createChangeSender({ api, queryClient, changeStore, createId });
+  const sendChange = createChangeSender({ api, queryClient, changeStore, clock, createId });
   const waitersById = new Map();
   let lastSequence = 0;
   let isFlushing = false;
@@ -79,7 +79,7 @@ export function createQueue({ api, queryClient, store, changeStore, clock, creat
       settleWaiter(change.id, outcome);
       if (outcome.error?.isOutage) return true;
       change.entities.forEach((entity) => touchedEntities.add(entity));
-      if (outcome.error && !outcome.error.isRefusal) failedIds.add(change.id);
+      if (outcome.isPostponed || (outcome.error && !outcome.error.isRefusal)) failedIds.add(change.id);
     }
     return failedIds.size > 0;
   }

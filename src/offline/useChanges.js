@@ -14,6 +14,8 @@ const isSameValue = (first, second) => JSON.stringify(first ?? null) === JSON.st
  * - `patches`: its effects on other records, such as a project's progress
  * - `confirmation`: `{ errorCode, body, label }`; with that error, the change waits until the user sends it
  *   again with `body` added
+ * - `grace`: `{ errorCode, until }`; before the instant `until` (Unix milliseconds), that error only
+ *   postpones a change that has been waiting
  *
  * `preview` holds the fields that the server would add to `values`, to show until it has answered.
  */
