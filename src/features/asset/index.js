@@ -1,0 +1,11 @@
+export { AssetCard } from './components/AssetCard';
+export { AssetField } from './components/AssetField';
+export { AssetStatusRow } from './components/AssetStatusRow';
+export { AssetSummary } from './components/AssetSummary';
+export { AssetTile } from './components/AssetTile';
+export { MarkServicedSheet } from './components/MarkServicedSheet';
+export { useAssetChanges } from './hooks/useAssetChanges';
+export { useAsset, useAssets } from './hooks/useAssets';
+export { useBookingCaptions } from './hooks/useBookingCaptions';
+export { ASSET_KINDS, ASSET_STATUSES, KIND_OPTIONS, STATUS_OPTIONS } from './lib/appearance';
+export { filterAssets } from './lib/filter';

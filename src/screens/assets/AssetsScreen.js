@@ -1,0 +1,92 @@
+import { useCallback, useMemo, useState } from 'react';
+
+import {
+  ActionButton,
+  FilterChips,
+  IconButton,
+  NoResultsView,
+  RecordList,
+  Screen,
+  SearchField,
+  StateView,
+} from '../../components';
+import { AssetCard, filterAssets, useAssets, useBookingCaptions } from '../../features/asset';
+import { useSearch } from '../../lib/useSearch';
+import { useSession, useToday } from '../../runtime';
+
+export function AssetsScreen({ navigation }) {
+  const { canManage } = useSession();
+  const today = useToday();
+  const assets = useAssets();
+  const getBookingCaption = useBookingCaptions();
+  const search = useSearch();
+  const [status, setStatus] = useState(null);
+  const filtered = useMemo(
+    () => assets.items && filterAssets(assets.items, { term: search.term, status }, today),
+    [assets.items, search.term, status, today],
+  );
+  const hasAssets = assets.items?.length > 0;
+
+  const openAsset = useCallback(({ id }) => navigation.navigate('AssetDetail', { id }), [navigation]);
+  const renderAsset = useCallback(
+    (asset) => (
+      <AssetCard
+        asset={asset}
+        bookingCaption={getBookingCaption(asset.id)}
+        today={today}
+        onPress={openAsset}
+      />
+    ),
+    [getBookingCaption, openAsset, today],
+  );
+  const openForm = () => navigation.navigate('AssetForm');
+  const importAction = {
+    label: 'Import from a spreadsheet',
+    icon: 'document-attach-outline',
+    onPress: () => navigation.navigate('Import', { kind: 'assets' }),
+  };
+
+  function clearFilters() {
+    search.clear();
+    setStatus(null);
+  }
+
+  const emptyState = (
+    <StateView
+      icon="construct"
+      title={canManage ? 'No assets yet — add one' : 'No assets yet'}
+      text={
+        canManage
+          ? 'Keep your vehicles and equipment here, with their bookings and service dates.'
+          : 'Vehicles and equipment appear here once a manager adds them.'
+      }
+      action={canManage && { label: 'Create first asset', icon: 'add', onPress: openForm }}
+      secondaryAction={canManage && importAction}
+    />
+  );
+
+  return (
+    <Screen
+      title="Assets"
+      query={assets}
+      subject="assets"
+      actions={canManage && <IconButton variant="primary" icon="add" label="Add asset" onPress={openForm} />}
+      header={
+        hasAssets && (
+          <>
+            <SearchField search={search} placeholder="Search vehicles and equipment" />
+            <FilterChips options={filtered.chips} value={status} onChange={setStatus} />
+          </>
+        )
+      }
+    >
+      <RecordList
+        list={assets}
+        items={filtered?.items}
+        renderItem={renderAsset}
+        footer={canManage && <ActionButton variant="text" isCompact {...importAction} />}
+        empty={hasAssets ? <NoResultsView term={search.term} onClear={clearFilters} /> : emptyState}
+      />
+    </Screen>
+  );
+}
