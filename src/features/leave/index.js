@@ -1,0 +1,18 @@
+export { ApprovalList } from './components/ApprovalList';
+export { CancelRequestSheet } from './components/CancelRequestSheet';
+export { DecisionButtons } from './components/DecisionButtons';
+export { DecisionSheet } from './components/DecisionSheet';
+export { DraftSummary } from './components/DraftSummary';
+export { HolidaysSection } from './components/HolidaysSection';
+export { MemberLeaveSection } from './components/MemberLeaveSection';
+export { OfflineDecisionBanner } from './components/OfflineDecisionBanner';
+export { OwnLeaveList } from './components/OwnLeaveList';
+export { PeriodField } from './components/PeriodField';
+export { TeamRequestRow } from './components/RequestRow';
+export { RequestSummary } from './components/RequestSummary';
+export { RequestTimeline } from './components/RequestTimeline';
+export { TypeField } from './components/TypeField';
+export { useLeaveChanges } from './hooks/useLeaveChanges';
+export { useLeaveApprovals, useLeaveRequest, useLeaveRequests } from './hooks/useLeaveRequests';
+export { useOwnLeave } from './hooks/useOwnLeave';
+export { evaluateDraft } from './lib/draft';
