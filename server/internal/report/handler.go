@@ -99,6 +99,15 @@ func (h *Handler) GetPointsReport(ctx context.Context, request api.GetPointsRepo
 	return api.GetPointsReport200TextCsvResponse{Body: content}, err
 }
 
+// GetPointsBreakdown implements GET /reports/points/{id}.
+func (h *Handler) GetPointsBreakdown(ctx context.Context, request api.GetPointsBreakdownRequestObject) (api.GetPointsBreakdownResponseObject, error) {
+	load := func(tx *gorm.DB, dates dateRange) (api.PointsBreakdown, error) {
+		return loadPointsBreakdown(tx, dates, request.ID)
+	}
+	breakdown, err := runReport(ctx, h.store, request.Params.From, request.Params.To, load, api.ModuleGamification)
+	return api.GetPointsBreakdown200JSONResponse(breakdown), err
+}
+
 // GetTeamReport implements GET /reports/team.
 func (h *Handler) GetTeamReport(ctx context.Context, request api.GetTeamReportRequestObject) (api.GetTeamReportResponseObject, error) {
 	params := request.Params

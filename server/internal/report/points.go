@@ -1,12 +1,16 @@
 package report
 
 import (
+	"fmt"
 	"strconv"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"shiftyard/server/api"
+	"shiftyard/server/internal/database"
 	"shiftyard/server/internal/gamification"
+	"shiftyard/server/internal/member"
 )
 
 // pointsChartQuery leaves out inactive members, as the leaderboard does.
@@ -35,6 +39,23 @@ func loadPointsReport(tx *gorm.DB, dates dateRange) (api.PointsReport, error) {
 	err = points.addEventValues(tx, pointsChartQuery, dates.getArgs())
 	report.Chart = points.toAPI()
 	return report, err
+}
+
+func loadPointsBreakdown(tx *gorm.DB, dates dateRange, memberID uuid.UUID) (api.PointsBreakdown, error) {
+	breakdown := api.PointsBreakdown{Rows: []api.PointsBreakdownRow{}}
+	if _, err := database.FindByID[member.Member](tx, memberID); err != nil {
+		return breakdown, fmt.Errorf("load member %s: %w", memberID, err)
+	}
+	const query = `
+		SELECT reason, count(*) AS award_count, sum(points) AS points FROM point_events
+		WHERE company_id = @company_id AND member_id = @member_id AND at >= @start AND at < @end
+		GROUP BY reason ORDER BY points DESC, reason`
+	args := dates.getArgs()
+	args["member_id"] = memberID
+	if err := database.Raw(tx, query, args).Scan(&breakdown.Rows).Error; err != nil {
+		return breakdown, fmt.Errorf("sum points of member %s: %w", memberID, err)
+	}
+	return breakdown, nil
 }
 
 func writePoints(file *csvFile, report api.PointsReport) {
