@@ -55,7 +55,7 @@ export function createFakeServices(api) {
     documentPicker: createMocks('pickFile'),
     haptics: createMocks('signalSuccess', 'signalError', 'signalImpact', 'signalSelection'),
     linking: createMocks('openSettings', 'openUrl'),
-    locale: { getTimeZone: () => 'Europe/Berlin', getCurrency: () => 'EUR' },
+    locale: { getTimeZone: () => 'Europe/Berlin', getCurrency: () => 'EUR', getDecimalSeparator: () => '.' },
     network: createNetwork(),
     secureStore: createSecureStore(),
     sharing: createMocks('shareFile', 'shareText'),

@@ -1573,6 +1573,21 @@ paths:
             application/json: {schema: {$ref: '#/components/schemas/PointsReport'}}
             text/csv: {schema: {type: string}}
         default: {$ref: '#/components/responses/Error'}
+  /reports/points/{id}:
+    get:
+      operationId: getPointsBreakdown
+      summary: One member's points in the range, by reason; needs `gamification`
+      x-roles: [admin, manager]
+      x-module: [reports]
+      parameters:
+        - $ref: '#/components/parameters/ID'
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
+      responses:
+        '200':
+          description: A row for each reason with awards
+          content: {application/json: {schema: {$ref: '#/components/schemas/PointsBreakdown'}}}
+        default: {$ref: '#/components/responses/Error'}
   /reports/team:
     get:
       operationId: getTeamReport
@@ -3477,6 +3492,18 @@ components:
         id: {type: string, format: uuid}
         name: {type: string}
         rank: {type: integer}
+        points: {type: integer}
+    PointsBreakdown:
+      type: object
+      required: [rows]
+      properties:
+        rows: {type: array, items: {$ref: '#/components/schemas/PointsBreakdownRow'}}
+    PointsBreakdownRow:
+      type: object
+      required: [reason, awardCount, points]
+      properties:
+        reason: {$ref: '#/components/schemas/PointReason'}
+        awardCount: {type: integer}
         points: {type: integer}
     TeamReport:
       type: object

@@ -191,7 +191,8 @@ components:
         totalSeconds: { type: integer }
         unconfirmedSeconds: { type: integer }
         flags: { $ref: '#/components/schemas/SessionFlagCounts' }
-        openSessionCount: { type: integer, description: 'Work sessions without a clock-out; not in the hours' }
+        openSessionCount:
+          { type: integer, description: 'Work sessions without a clock-out; not in the hours' }
         chart: { $ref: '#/components/schemas/ReportChart' }
     HoursRow:
       type: object
@@ -340,5 +341,9 @@ components:
         cost: { $ref: '#/components/schemas/Decimal' }
         durationSeconds: { type: integer }
         unconfirmedSeconds: { type: integer }
-        unratedSeconds: { type: integer, description: 'The part of `durationSeconds` that has no pay rate and is not in `cost`' }
+        unratedSeconds:
+          {
+            type: integer,
+            description: 'The part of `durationSeconds` that has no pay rate and is not in `cost`',
+          }
         unratedMemberIds: { type: array, items: { type: string, format: uuid } }
