@@ -1,0 +1,13 @@
+export { ActivitySection } from './components/ActivitySection';
+export { AddInteractionButton } from './components/AddInteractionButton';
+export { ContactsSection } from './components/ContactsSection';
+export { CustomerField } from './components/CustomerField';
+export { CustomerForm } from './components/CustomerForm';
+export { CustomerMenu } from './components/CustomerMenu';
+export { CustomerRow } from './components/CustomerRow';
+export { CustomerSummary } from './components/CustomerSummary';
+export { InteractionEvent } from './components/InteractionEvent';
+export { InteractionSheet } from './components/InteractionSheet';
+export { StageChips } from './components/StageChips';
+export { useCustomer, useCustomers } from './hooks/useCustomers';
+export { useInteractions } from './hooks/useInteractions';
