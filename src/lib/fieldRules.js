@@ -1,7 +1,7 @@
 // react-hook-form rules for the limits that the API contract sets.
 import { parseDecimal } from './numbers';
 
-const limitLength = (value) => ({ maxLength: { value, message: `Use at most ${value} characters.` } });
+export const limitLength = (value) => ({ maxLength: { value, message: `Use at most ${value} characters.` } });
 
 export const NAME_RULES = limitLength(200);
 export const TEXT_RULES = limitLength(5000);
