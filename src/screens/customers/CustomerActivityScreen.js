@@ -46,7 +46,13 @@ export function CustomerActivityScreen({ route }) {
         layout="rows"
         dividerInset={null}
         renderItem={renderInteraction}
-        empty={<StateView icon="chatbubble-ellipses" title="No activity yet" text="Notes, calls and meetings appear here." />}
+        empty={
+          <StateView
+            icon="chatbubble-ellipses"
+            title="No activity yet"
+            text="Notes, calls and meetings appear here."
+          />
+        }
       />
       {customer && (
         <InteractionSheet

@@ -28,7 +28,11 @@ export function CustomersScreen({ navigation }) {
     (customer) => <CustomerRow customer={customer} timeZone={timeZone} today={today} onOpen={openCustomer} />,
     [openCustomer, timeZone, today],
   );
-  const createAction = { label: 'New customer', icon: 'add', onPress: () => navigation.navigate('CustomerForm') };
+  const createAction = {
+    label: 'New customer',
+    icon: 'add',
+    onPress: () => navigation.navigate('CustomerForm'),
+  };
   const importAction = {
     label: 'Import from a file',
     icon: 'document-attach',
@@ -55,14 +59,22 @@ export function CustomersScreen({ navigation }) {
     <StateView
       icon="people"
       title={canManage ? 'No customers yet — add one' : 'No customers yet'}
-      text={canManage ? 'Keep every contact, call and meeting in one place.' : 'They appear here once a manager adds them.'}
+      text={
+        canManage
+          ? 'Keep every contact, call and meeting in one place.'
+          : 'They appear here once a manager adds them.'
+      }
       action={canManage && { ...createAction, label: 'Create first customer' }}
       secondaryAction={canManage && importAction}
     />
   ) : (
     <NoResultsView
       term={search.term}
-      text={search.term && !stage ? 'Check the spelling, or search by phone or e-mail.' : 'No customer in this stage matches.'}
+      text={
+        search.term && !stage
+          ? 'Check the spelling, or search by phone or e-mail.'
+          : 'No customer in this stage matches.'
+      }
       onClear={clearFilters}
     />
   );
@@ -70,13 +82,23 @@ export function CustomersScreen({ navigation }) {
   return (
     <Screen
       title="Customers"
-      actions={canManage && <IconButton icon="add" label="Add customers" variant="primary" onPress={() => addMenu.open()} />}
+      actions={
+        canManage && (
+          <IconButton icon="add" label="Add customers" variant="primary" onPress={() => addMenu.open()} />
+        )
+      }
       header={!customers.hasNoCustomers && filters}
       query={customers}
       subject="customers"
     >
       {/* The key scrolls a new result to its top. */}
-      <RecordList key={`${stage}/${search.term}`} list={customers} layout="rows" renderItem={renderCustomer} empty={empty} />
+      <RecordList
+        key={`${stage}/${search.term}`}
+        list={customers}
+        layout="rows"
+        renderItem={renderCustomer}
+        empty={empty}
+      />
       <MenuSheet {...addMenu.props} title="Add customers" actions={[createAction, importAction]} />
     </Screen>
   );

@@ -11,9 +11,24 @@ export const customersArea = {
     { name: 'Customers', title: 'Customers', Component: CustomersScreen, modules },
     { name: 'CustomerDetail', title: 'Customer', Component: CustomerDetailScreen, modules },
     { name: 'CustomerActivity', title: 'Activity', Component: CustomerActivityScreen, modules },
-    { name: 'CustomerForm', title: 'Customer', Component: CustomerFormScreen, isModal: true, modules, roles: MANAGER_ROLES },
+    {
+      name: 'CustomerForm',
+      title: 'Customer',
+      Component: CustomerFormScreen,
+      isModal: true,
+      modules,
+      roles: MANAGER_ROLES,
+    },
   ],
   moreLinks: [
-    { group: 'records', order: 10, label: 'Customers', icon: 'people', tone: 'info', route: 'Customers', modules },
+    {
+      group: 'records',
+      order: 10,
+      label: 'Customers',
+      icon: 'people',
+      tone: 'info',
+      route: 'Customers',
+      modules,
+    },
   ],
 };

@@ -28,7 +28,12 @@ export function ActivitySection({ customer, interactions, onEdit, onSeeAll }) {
           ))}
         </SurfaceCard>
       ) : (
-        <EmptySection list={interactions} isKnownEmpty={!customer.lastInteraction} icon="chatbubble-ellipses" title="No activity yet" />
+        <EmptySection
+          list={interactions}
+          isKnownEmpty={!customer.lastInteraction}
+          icon="chatbubble-ellipses"
+          title="No activity yet"
+        />
       )}
     </Section>
   );

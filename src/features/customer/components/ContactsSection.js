@@ -25,8 +25,16 @@ export function ContactsSection({ customer }) {
 
   const listActions = (contact) =>
     [
-      contact.phone && { label: `Call ${contact.phone}`, icon: 'call', onPress: () => callPhone(contact.phone) },
-      contact.email && { label: `E-mail ${contact.email}`, icon: 'mail', onPress: () => writeEmail(contact.email) },
+      contact.phone && {
+        label: `Call ${contact.phone}`,
+        icon: 'call',
+        onPress: () => callPhone(contact.phone),
+      },
+      contact.email && {
+        label: `E-mail ${contact.email}`,
+        icon: 'mail',
+        onPress: () => writeEmail(contact.email),
+      },
       canManage && { label: 'Edit contact', icon: 'create', onPress: () => formSheet.open(contact) },
       canManage && {
         label: 'Delete contact',
@@ -56,7 +64,12 @@ export function ContactsSection({ customer }) {
       {contacts.items?.length > 0 ? (
         <RowGroup>{contacts.items.map(renderContact)}</RowGroup>
       ) : (
-        <EmptySection list={contacts} isKnownEmpty={customer.isPendingSync} icon="person" title="No contacts yet" />
+        <EmptySection
+          list={contacts}
+          isKnownEmpty={customer.isPendingSync}
+          icon="person"
+          title="No contacts yet"
+        />
       )}
       <MenuSheet
         {...menu.props}

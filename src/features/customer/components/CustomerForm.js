@@ -52,7 +52,14 @@ export function CustomerForm({ customer, onCreated }) {
         rules={requireValue('Enter the customer’s name.', NAME_RULES)}
       />
       <PhoneAndEmailFields form={form} />
-      <FormField form={form} name="address" label="Address" kind="multiline" isOptional rules={ADDRESS_RULES} />
+      <FormField
+        form={form}
+        name="address"
+        label="Address"
+        kind="multiline"
+        isOptional
+        rules={ADDRESS_RULES}
+      />
       {!original && <FormField form={form} name="stage" as={StageField} />}
     </FormScreen>
   );

@@ -16,13 +16,20 @@ export function CustomerMenu({ customer, onEdit, onDeleted }) {
 
   return (
     <>
-      {customer && <IconButton icon="ellipsis-horizontal" label="More actions" onPress={() => menu.open(customer)} />}
+      {customer && (
+        <IconButton icon="ellipsis-horizontal" label="More actions" onPress={() => menu.open(customer)} />
+      )}
       <MenuSheet
         {...menu.props}
         title={menu.value?.name}
         actions={[
           { label: 'Edit customer', icon: 'create', onPress: onEdit },
-          { label: 'Delete customer', icon: 'trash', isDestructive: true, onPress: () => deleteSheet.open(menu.value) },
+          {
+            label: 'Delete customer',
+            icon: 'trash',
+            isDestructive: true,
+            onPress: () => deleteSheet.open(menu.value),
+          },
         ]}
       />
       <ConfirmSheet

@@ -41,10 +41,20 @@ export function CustomerSummary({ customer }) {
         {Boolean(phone || email) && (
           <Row gap={8}>
             {Boolean(phone) && (
-              <ActionButton {...buttonProps} label="Call" icon="call-outline" onPress={() => callPhone(phone)} />
+              <ActionButton
+                {...buttonProps}
+                label="Call"
+                icon="call-outline"
+                onPress={() => callPhone(phone)}
+              />
             )}
             {Boolean(email) && (
-              <ActionButton {...buttonProps} label="E-mail" icon="mail-outline" onPress={() => writeEmail(email)} />
+              <ActionButton
+                {...buttonProps}
+                label="E-mail"
+                icon="mail-outline"
+                onPress={() => writeEmail(email)}
+              />
             )}
           </Row>
         )}

@@ -16,9 +16,18 @@ export function EmptySection({ list, isKnownEmpty, icon, title }) {
   return (
     <RowGroup>
       {isOnline ? (
-        <ListRow title="Couldn’t load this" subtitle="Tap to try again" leading={leading} onPress={() => list.refresh()} />
+        <ListRow
+          title="Couldn’t load this"
+          subtitle="Tap to try again"
+          leading={leading}
+          onPress={() => list.refresh()}
+        />
       ) : (
-        <ListRow title="Not on your phone yet" subtitle="It loads when you’re back online" leading={leading} />
+        <ListRow
+          title="Not on your phone yet"
+          subtitle="It loads when you’re back online"
+          leading={leading}
+        />
       )}
     </RowGroup>
   );

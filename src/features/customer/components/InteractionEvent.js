@@ -9,7 +9,13 @@ import { INTERACTION_KINDS } from '../lib/interactions';
 const FORMER_MEMBER_NAME = 'Former member';
 
 /** One entry of the log. A manager's tap calls `onEdit(interaction)`. */
-export const InteractionEvent = memo(function InteractionEvent({ interaction, memberName, today, onEdit, ...eventProps }) {
+export const InteractionEvent = memo(function InteractionEvent({
+  interaction,
+  memberName,
+  today,
+  onEdit,
+  ...eventProps
+}) {
   const { timeZone, canManage } = useSession();
   const { label, icon, tone } = INTERACTION_KINDS[interaction.kind];
   const author = memberName === FORMER_MEMBER_NAME ? memberName : getFirstName(memberName);

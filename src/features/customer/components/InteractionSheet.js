@@ -1,18 +1,34 @@
 import { useForm } from 'react-hook-form';
 
-import { ActionButton, ConfirmSheet, FormField, FormSheet, SegmentedControl, useSheet } from '../../../components';
+import {
+  ActionButton,
+  ConfirmSheet,
+  FormField,
+  FormSheet,
+  SegmentedControl,
+  useSheet,
+} from '../../../components';
 import { requireValue, TEXT_RULES } from '../../../lib/fieldRules';
 import { useInteractionChanges } from '../hooks/useInteractions';
 import { trimValues } from '../lib/formValues';
 import { INTERACTION_KINDS } from '../lib/interactions';
 
-const KIND_OPTIONS = Object.entries(INTERACTION_KINDS).map(([value, { label, icon }]) => ({ value, label, icon }));
+const KIND_OPTIONS = Object.entries(INTERACTION_KINDS).map(([value, { label, icon }]) => ({
+  value,
+  label,
+  icon,
+}));
 
 /** Edits `interaction`, or without one adds to `interactions`, the log of `customer`. */
 export function InteractionSheet({ customer, interactions, interaction, ...sheetProps }) {
-  const { createInteraction, updateInteraction, deleteInteraction } = useInteractionChanges(customer, interactions);
+  const { createInteraction, updateInteraction, deleteInteraction } = useInteractionChanges(
+    customer,
+    interactions,
+  );
   const deleteSheet = useSheet();
-  const form = useForm({ defaultValues: { kind: interaction?.kind ?? 'note', text: interaction?.text ?? '' } });
+  const form = useForm({
+    defaultValues: { kind: interaction?.kind ?? 'note', text: interaction?.text ?? '' },
+  });
 
   const saveInteraction = (values) =>
     interaction ? updateInteraction(interaction, trimValues(values)) : createInteraction(trimValues(values));
@@ -33,7 +49,13 @@ export function InteractionSheet({ customer, interactions, interaction, ...sheet
         onSubmit={saveInteraction}
         footer={
           interaction && (
-            <ActionButton label="Delete activity" variant="text" tone="danger" isCompact onPress={() => deleteSheet.open()} />
+            <ActionButton
+              label="Delete activity"
+              variant="text"
+              tone="danger"
+              isCompact
+              onPress={() => deleteSheet.open()}
+            />
           )
         }
       >

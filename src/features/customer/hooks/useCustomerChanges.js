@@ -5,7 +5,8 @@ import { STAGE_BADGES } from '../lib/stages';
 export function useCustomerChanges() {
   const { createRecord, updateRecord, deleteRecord } = useChanges();
   return {
-    createCustomer: (values) => createRecord({ ...CUSTOMERS, values, label: `Add customer “${values.name}”` }),
+    createCustomer: (values) =>
+      createRecord({ ...CUSTOMERS, values, label: `Add customer “${values.name}”` }),
     updateCustomer: (customer, values) =>
       updateRecord({ ...CUSTOMERS, record: customer, values, label: `Edit “${customer.name}”` }),
     setStage: (customer, stage) =>

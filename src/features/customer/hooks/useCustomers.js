@@ -52,5 +52,10 @@ export function useCustomers({ search, stage }) {
   }, [directory.items, search, stage]);
 
   if (asksServer) return { ...serverList, counts: serverCounts.data };
-  return { ...directory, ...local, isPartial: directory.hasMore, hasNoCustomers: directory.items?.length === 0 };
+  return {
+    ...directory,
+    ...local,
+    isPartial: directory.hasMore,
+    hasNoCustomers: directory.items?.length === 0,
+  };
 }

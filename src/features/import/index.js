@@ -1,0 +1,9 @@
+export { ColumnsStep } from './components/ColumnsStep';
+export { FileStep } from './components/FileStep';
+export { ImportActions } from './components/ImportActions';
+export { ImportSteps } from './components/ImportSteps';
+export { PreviewStep } from './components/PreviewStep';
+export { ResultStep } from './components/ResultStep';
+export { UploadProgress } from './components/UploadProgress';
+export { useImport } from './hooks/useImport';
+export { IMPORT_KINDS } from './lib/kinds';
