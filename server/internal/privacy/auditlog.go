@@ -2,15 +2,19 @@ package privacy
 
 import (
 	"context"
+	"time"
 
 	"gorm.io/gorm"
 
 	"shiftyard/server/api"
-	"shiftyard/server/internal/access"
 	"shiftyard/server/internal/audit"
 	"shiftyard/server/internal/listing"
 	"shiftyard/server/internal/optional"
 )
+
+// maxCommitDelay exceeds the timeouts of a request and of a job run, so an entry is committed within
+// it of its time. Entries never change, so since needs no changed_at column, nor its index.
+const maxCommitDelay = 6 * time.Minute
 
 var orderByNewest = listing.Order[audit.Log]{
 	Columns:      []string{"at"},
@@ -27,8 +31,11 @@ func (h *Handler) ListAuditLogs(ctx context.Context, request api.ListAuditLogsRe
 			if params.MemberID != nil {
 				selection = selection.Where("member_id = ?", *params.MemberID)
 			}
-			if params.To != nil {
-				selection = selection.Where("at < ?", params.To.End(access.FromContext(ctx).Company.Location))
+			if params.Before != nil {
+				selection = selection.Where("at < ?", *params.Before)
+			}
+			if params.Since != nil {
+				selection = selection.Where("at >= ?", params.Since.Add(-maxCommitDelay))
 			}
 			return selection
 		},

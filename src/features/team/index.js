@@ -1,0 +1,13 @@
+export { DeactivateSheet } from './components/DeactivateSheet';
+export { EditMemberSheet } from './components/EditMemberSheet';
+export { EditNameSheet } from './components/EditNameSheet';
+export { IdentityCard } from './components/IdentityCard';
+export { InviteRow } from './components/InviteRow';
+export { InviteSheet } from './components/InviteSheet';
+export { MemberRow } from './components/MemberRow';
+export { NameField } from './components/NameField';
+export { ResetCodeSheet } from './components/ResetCodeSheet';
+export { RoleField } from './components/RoleField';
+export { useInviteActions, useInvites } from './hooks/useInvites';
+export { useMemberActions } from './hooks/useMemberActions';
+export { formatInviteList } from './lib/shareTexts';
