@@ -1334,20 +1334,20 @@ paths:
     get:
       operationId: listAuditLogs
       summary: Who changed what, newest first
-      description: Entries never change, and an offline cache does not keep them, so there is no `since`.
       x-roles: [admin]
       x-module: []
       parameters:
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Since'
         - name: memberId
           in: query
           description: Only what this member did
           schema: {type: string, format: uuid}
-        - name: to
+        - name: before
           in: query
-          description: Only entries on or before this day
-          schema: {$ref: '#/components/schemas/Date'}
+          description: Only entries before this instant
+          schema: {type: string, format: date-time}
       responses:
         '200':
           description: A page of entries

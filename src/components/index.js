@@ -39,7 +39,7 @@ export { MetricTile } from './MetricTile';
 export { CircularProgress, LinearProgress } from './Progress';
 export { Section, SectionHeading } from './Section';
 export { SegmentedControl } from './SegmentedControl';
-export { ConfirmSheet } from './sheets/ConfirmSheet';
+export { ConfirmSheet, DiscardSheet } from './sheets/ConfirmSheet';
 export { MenuSheet } from './sheets/MenuSheet';
 export { ModalSheet } from './sheets/ModalSheet';
 export { PickerSheet } from './sheets/PickerSheet';

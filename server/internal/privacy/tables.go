@@ -1,6 +1,9 @@
 package privacy
 
-import "slices"
+import (
+	"slices"
+	"strings"
+)
 
 // KeepRows is the Erasure of a table that holds nothing personal once the member is anonymous.
 const KeepRows = "keep"
@@ -53,30 +56,55 @@ var PersonalTables = []PersonalTable{
 	},
 	{Name: "audit_logs", OwnerColumn: "member_id", MentionColumns: []string{"entity_id"}, Erasure: KeepRows},
 	{Name: "customers", MentionColumns: createdBy, Erasure: KeepRows},
+	{Name: "contacts", MentionColumns: createdBy, Erasure: KeepRows},
+	{Name: "interactions", OwnerColumn: "member_id", MentionColumns: createdBy, Erasure: KeepRows},
 	{Name: "projects", MentionColumns: createdBy, Erasure: KeepRows},
 	{Name: "tasks", OwnerColumn: "assignee_id", MentionColumns: createdBy, Erasure: KeepRows},
 	{Name: "assets", MentionColumns: createdBy, Erasure: KeepRows},
+	{Name: "holidays", MentionColumns: createdBy, Erasure: KeepRows},
+	{Name: "leave_allowances", OwnerColumn: "member_id", Erasure: KeepRows},
 	{
-		Name: "leave_requests", OwnerColumn: "member_id", MentionColumns: []string{"reviewer_id", "created_by"},
-		Erasure: `UPDATE leave_requests SET encrypted_note = NULL, encrypted_reason = NULL
-			WHERE company_id = @company_id AND member_id = @member_id`,
-		Entity: "leave_request",
+		Name: "leave_requests", OwnerColumn: "member_id", MentionColumns: []string{"reviewer_id", "cancelled_by", "created_by"},
+		Erasure: clearOwnColumns("leave_requests", "encrypted_note", "encrypted_reason", "encrypted_cancel_reason"),
+		Entity:  "leave_request",
 	},
 	{Name: "assignments", OwnerColumn: "member_id", MentionColumns: createdBy, Erasure: KeepRows},
+	{Name: "sites", MentionColumns: createdBy, Erasure: KeepRows},
+	{Name: "scans", OwnerColumn: "member_id", Erasure: KeepRows},
 	{Name: "work_sessions", OwnerColumn: "member_id", Erasure: KeepRows},
+	{
+		Name: "corrections", OwnerColumn: "member_id", MentionColumns: createdBy,
+		Erasure: clearOwnColumns("corrections", "reason"), Entity: "correction",
+	},
+	{
+		Name: "correction_requests", OwnerColumn: "member_id", MentionColumns: []string{"reviewer_id"},
+		Erasure: clearOwnColumns("correction_requests", "message", "reply"), Entity: "correction_request",
+	},
 	{Name: "materials", MentionColumns: createdBy, Erasure: KeepRows},
 	{
 		Name: "stock_movements", OwnerColumn: "member_id", MentionColumns: createdBy, WithheldColumns: []string{"unit_cost"},
 		Erasure: KeepRows,
 	},
 	{
+		// A notification about a member holds a placeholder for their name, so it can stay.
 		Name: "notifications", OwnerColumn: "member_id", MentionColumns: []string{"subject_member_id"},
 		Erasure: deleteOwnRows("notifications"), Entity: "notification",
 	},
+	{
+		Name: "push_tokens", OwnerColumn: "member_id", WithheldColumns: []string{"encrypted_token"},
+		Erasure: deleteOwnRows("push_tokens"),
+	},
 	{Name: "point_events", OwnerColumn: "member_id", Erasure: KeepRows},
-	{Name: "pay_rates", OwnerColumn: "member_id", Erasure: KeepRows},
+	{Name: "pay_rates", OwnerColumn: "member_id", MentionColumns: createdBy, Erasure: KeepRows},
+	{Name: "member_days", OwnerColumn: "member_id", Erasure: KeepRows},
+	{Name: "member_months", OwnerColumn: "member_id", Erasure: KeepRows},
+	{Name: "project_days", OwnerColumn: "member_id", Erasure: KeepRows},
 }
 
-func deleteOwnRows(tableName string) string {
-	return "DELETE FROM " + tableName + " WHERE company_id = @company_id AND member_id = @member_id"
+const ownRowsCondition = " WHERE company_id = @company_id AND member_id = @member_id"
+
+func deleteOwnRows(tableName string) string { return "DELETE FROM " + tableName + ownRowsCondition }
+
+func clearOwnColumns(tableName string, columns ...string) string {
+	return "UPDATE " + tableName + " SET " + strings.Join(columns, " = NULL, ") + " = NULL" + ownRowsCondition
 }

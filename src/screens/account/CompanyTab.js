@@ -9,7 +9,13 @@ export function CompanyTab({ screenProps }) {
   const navigation = useNavigation();
   const { company, hasModule } = useSession();
   const renderSetting = (title, value, icon, tone) => (
-    <ListRow title={title} subtitle={value} leading={<IconTile icon={icon} tone={tone} />} hasChevron onPress={() => navigation.navigate('CompanyForm')} />
+    <ListRow
+      title={title}
+      subtitle={value}
+      leading={<IconTile icon={icon} tone={tone} />}
+      hasChevron
+      onPress={() => navigation.navigate('CompanyForm')}
+    />
   );
   return (
     <Screen {...screenProps}>
@@ -18,7 +24,13 @@ export function CompanyTab({ screenProps }) {
           {renderSetting('Company name', company.name, 'business', 'primary')}
           {renderSetting('Time zone', formatTimeZone(company.timeZone), 'globe', 'info')}
           {renderSetting('Currency', formatCurrency(company.currency), 'cash', 'success')}
-          {hasModule('leave') && renderSetting('Annual leave', `${formatCount(company.leaveDaysPerYear, 'day')} a year`, 'sunny', 'warning')}
+          {hasModule('leave') &&
+            renderSetting(
+              'Annual leave',
+              `${formatCount(company.leaveDaysPerYear, 'day')} a year`,
+              'sunny',
+              'warning',
+            )}
         </RowGroup>
         <SectionSlot name="company" />
       </ScreenScroll>

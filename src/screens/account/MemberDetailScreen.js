@@ -1,6 +1,25 @@
-import { IconButton, IconTile, InlineBanner, ListRow, QueryContent, RowGroup, Screen, ScreenScroll, SectionSlot, showErrorToast, ToggleRow, useSheet } from '../../components';
+import {
+  IconButton,
+  IconTile,
+  InlineBanner,
+  ListRow,
+  QueryContent,
+  RowGroup,
+  Screen,
+  ScreenScroll,
+  SectionSlot,
+  showErrorToast,
+  ToggleRow,
+  useSheet,
+} from '../../components';
 import { useMembers } from '../../features/member';
-import { DeactivateSheet, EditMemberSheet, IdentityCard, ResetCodeSheet, useMemberActions } from '../../features/team';
+import {
+  DeactivateSheet,
+  EditMemberSheet,
+  IdentityCard,
+  ResetCodeSheet,
+  useMemberActions,
+} from '../../features/team';
 import { useSession } from '../../runtime';
 
 function AccountRows({ member }) {
@@ -13,12 +32,21 @@ function AccountRows({ member }) {
     <>
       <RowGroup>
         <ListRow title="E-mail" subtitle={member.email} leading={<IconTile icon="mail" tone="info" />} />
-        <ToggleRow title="Active" subtitle={member.active ? 'Can sign in and clock in' : 'Can’t sign in'}
-          leading={<IconTile icon="power" tone={member.active ? 'success' : 'neutral'} />} isOn={member.active}
-          onChange={(isOn) => (isOn ? activate() : deactivateSheet.open())} />
+        <ToggleRow
+          title="Active"
+          subtitle={member.active ? 'Can sign in and clock in' : 'Can’t sign in'}
+          leading={<IconTile icon="power" tone={member.active ? 'success' : 'neutral'} />}
+          isOn={member.active}
+          onChange={(isOn) => (isOn ? activate() : deactivateSheet.open())}
+        />
         {member.active && !isSelf && (
-          <ListRow title="Reset password" subtitle="With a code that you pass on" leading={<IconTile icon="key" tone="teal" />}
-            hasChevron onPress={() => resetSheet.open()} />
+          <ListRow
+            title="Reset password"
+            subtitle="With a code that you pass on"
+            leading={<IconTile icon="key" tone="teal" />}
+            hasChevron
+            onPress={() => resetSheet.open()}
+          />
         )}
       </RowGroup>
       <DeactivateSheet {...deactivateSheet.props} member={member} />
@@ -33,8 +61,14 @@ export function MemberDetailScreen({ route }) {
   const member = members.items?.find(({ id }) => id === route.params.id);
   const isEditable = member !== undefined && !member.erasedAt;
   return (
-    <Screen title="Member" query={members} subject="members"
-      actions={isEditable && <IconButton icon="pencil" label="Edit name and role" onPress={() => editSheet.open()} />}>
+    <Screen
+      title="Member"
+      query={members}
+      subject="members"
+      actions={
+        isEditable && <IconButton icon="pencil" label="Edit name and role" onPress={() => editSheet.open()} />
+      }
+    >
       <QueryContent query={{ ...members, data: member }}>
         {() => (
           <ScreenScroll query={members}>
@@ -42,7 +76,10 @@ export function MemberDetailScreen({ route }) {
             {isEditable ? (
               <AccountRows member={member} />
             ) : (
-              <InlineBanner title="This person has been erased" text="Their hours stay in the reports, without a name." />
+              <InlineBanner
+                title="This person has been erased"
+                text="Their hours stay in the reports, without a name."
+              />
             )}
             <SectionSlot name="member" member={member} />
           </ScreenScroll>

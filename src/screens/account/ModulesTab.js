@@ -1,7 +1,18 @@
 import { useState } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
 
-import { AppText, ConfirmSheet, IconTile, InlineBanner, RowGroup, Screen, ScreenScroll, showErrorToast, ToggleRow, useSheet } from '../../components';
+import {
+  AppText,
+  ConfirmSheet,
+  IconTile,
+  InlineBanner,
+  RowGroup,
+  Screen,
+  ScreenScroll,
+  showErrorToast,
+  ToggleRow,
+  useSheet,
+} from '../../components';
 import { MODULES, useUpdateCompany } from '../../features/company';
 import { useSession } from '../../runtime';
 
@@ -18,7 +29,8 @@ export function ModulesTab({ screenProps }) {
     setPendingModule(null);
   }
 
-  const switchOff = (module) => updateCompany({ modules: company.modules.filter((value) => value !== module.value) });
+  const switchOff = (module) =>
+    updateCompany({ modules: company.modules.filter((value) => value !== module.value) });
 
   return (
     <Screen {...screenProps}>
@@ -30,17 +42,34 @@ export function ModulesTab({ screenProps }) {
           {MODULES.map((module) => {
             const isOn = hasModule(module.value);
             return (
-              <ToggleRow key={module.value} title={module.label} subtitle={isOn ? module.caption : 'Off · hidden for everyone'}
-                leading={module === pendingModule ? <ActivityIndicator size={24} aria-label="Saving" style={{ width: 36 }} /> : <IconTile icon={module.icon} tone={isOn ? module.tone : 'neutral'} size={36} />}
-                isOn={isOn} disabled={pendingModule !== null} style={{ minHeight: 60 }}
-                onChange={() => (isOn ? confirmation.open(module) : switchOn(module))} />
+              <ToggleRow
+                key={module.value}
+                title={module.label}
+                subtitle={isOn ? module.caption : 'Off · hidden for everyone'}
+                leading={
+                  module === pendingModule ? (
+                    <ActivityIndicator size={24} aria-label="Saving" style={{ width: 36 }} />
+                  ) : (
+                    <IconTile icon={module.icon} tone={isOn ? module.tone : 'neutral'} size={36} />
+                  )
+                }
+                isOn={isOn}
+                disabled={pendingModule !== null}
+                style={{ minHeight: 60 }}
+                onChange={() => (isOn ? confirmation.open(module) : switchOn(module))}
+              />
             );
           })}
         </RowGroup>
       </ScreenScroll>
-      <ConfirmSheet {...confirmation.props} icon={confirmation.value?.icon} title={`Switch off ${confirmation.value?.label}?`}
+      <ConfirmSheet
+        {...confirmation.props}
+        icon={confirmation.value?.icon}
+        title={`Switch off ${confirmation.value?.label}?`}
         text="It disappears for everyone in the company. Nothing is deleted: switch it on again and all of it is back."
-        confirmLabel="Switch off" onConfirm={() => switchOff(confirmation.value)}>
+        confirmLabel="Switch off"
+        onConfirm={() => switchOff(confirmation.value)}
+      >
         {confirmation.value?.warning && <InlineBanner tone="warning" title={confirmation.value.warning} />}
       </ConfirmSheet>
     </Screen>

@@ -1,4 +1,13 @@
-import { IconButton, IconTile, ListRow, RowGroup, Screen, ScreenScroll, SectionSlot, useSheet } from '../../components';
+import {
+  IconButton,
+  IconTile,
+  ListRow,
+  RowGroup,
+  Screen,
+  ScreenScroll,
+  SectionSlot,
+  useSheet,
+} from '../../components';
 import { ChangePasswordSheet } from '../../features/auth';
 import { EditNameSheet, IdentityCard } from '../../features/team';
 import { useSession } from '../../runtime';
@@ -8,13 +17,25 @@ export function ProfileScreen() {
   const nameSheet = useSheet();
   const passwordSheet = useSheet();
   return (
-    <Screen title="Profile" actions={<IconButton icon="pencil" label="Edit your name" onPress={() => nameSheet.open()} />}>
+    <Screen
+      title="Profile"
+      actions={<IconButton icon="pencil" label="Edit your name" onPress={() => nameSheet.open()} />}
+    >
       <ScreenScroll>
         <IdentityCard member={member} />
         <RowGroup>
           <ListRow title="E-mail" subtitle={member.email} leading={<IconTile icon="mail" tone="info" />} />
-          <ListRow title="Company" subtitle={company.name} leading={<IconTile icon="business" tone="violet" />} />
-          <ListRow title="Change password" leading={<IconTile icon="lock-closed" tone="teal" />} hasChevron onPress={() => passwordSheet.open()} />
+          <ListRow
+            title="Company"
+            subtitle={company.name}
+            leading={<IconTile icon="business" tone="violet" />}
+          />
+          <ListRow
+            title="Change password"
+            leading={<IconTile icon="lock-closed" tone="teal" />}
+            hasChevron
+            onPress={() => passwordSheet.open()}
+          />
         </RowGroup>
         <SectionSlot name="profile" />
       </ScreenScroll>

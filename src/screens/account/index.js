@@ -11,8 +11,20 @@ export const accountArea = {
   routes: [
     { name: 'Profile', title: 'Profile', Component: ProfileScreen },
     { name: 'MemberDetail', title: 'Member', roles: ADMIN_ROLES, Component: MemberDetailScreen },
-    { name: 'BulkInvite', title: 'Invite a crew', roles: ADMIN_ROLES, isModal: true, Component: BulkInviteScreen },
-    { name: 'CompanyForm', title: 'Company settings', roles: ADMIN_ROLES, isModal: true, Component: CompanyFormScreen },
+    {
+      name: 'BulkInvite',
+      title: 'Invite a crew',
+      roles: ADMIN_ROLES,
+      isModal: true,
+      Component: BulkInviteScreen,
+    },
+    {
+      name: 'CompanyForm',
+      title: 'Company settings',
+      roles: ADMIN_ROLES,
+      isModal: true,
+      Component: CompanyFormScreen,
+    },
   ],
   adminTabs: [
     { value: 'modules', label: 'Modules', order: 10, Component: ModulesTab },

@@ -15,13 +15,25 @@ export function ForgotPasswordScreen({ navigation, route }) {
   const actions = (
     <>
       <SubmitButton form={form} label="Send code" onSubmit={handleSubmit} />
-      <ActionButton variant="muted" label="I have a code" onPress={() => navigation.navigate('ResetPassword', form.getValues())} />
+      <ActionButton
+        variant="muted"
+        label="I have a code"
+        onPress={() => navigation.navigate('ResetPassword', form.getValues())}
+      />
     </>
   );
   return (
-    <AuthScreen title="Forgot your password?" text="We’ll e-mail you a code to choose a new one." actions={actions}>
-      <EmailField form={form} hint="Can’t open your e-mail? Your admin can give you a code." returnKeyType="send"
-        onSubmitEditing={createSubmitHandler(form, handleSubmit)} />
+    <AuthScreen
+      title="Forgot your password?"
+      text="We’ll e-mail you a code to choose a new one."
+      actions={actions}
+    >
+      <EmailField
+        form={form}
+        hint="Can’t open your e-mail? Your admin can give you a code."
+        returnKeyType="send"
+        onSubmitEditing={createSubmitHandler(form, handleSubmit)}
+      />
     </AuthScreen>
   );
 }

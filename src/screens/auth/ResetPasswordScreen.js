@@ -9,13 +9,25 @@ export function ResetPasswordScreen({ route }) {
   const { resetPassword } = useAuth();
   const form = useForm({ defaultValues: { email, code: '', newPassword: '' } });
   return (
-    <AuthScreen title="Choose a new password" text="Enter the 8-character code from the e-mail or from your admin."
-      actions={<SubmitButton form={form} label="Save and sign in" onSubmit={resetPassword} />}>
+    <AuthScreen
+      title="Choose a new password"
+      text="Enter the 8-character code from the e-mail or from your admin."
+      actions={<SubmitButton form={form} label="Save and sign in" onSubmit={resetPassword} />}
+    >
       {isEmailEnabled && (
-        <InlineBanner tone="success" icon="mail" title="Check your inbox" text="If this address has an account, a code is on its way. It works for an hour." />
+        <InlineBanner
+          tone="success"
+          icon="mail"
+          title="Check your inbox"
+          text="If this address has an account, a code is on its way. It works for an hour."
+        />
       )}
       {isEmailEnabled === false && (
-        <InlineBanner tone="warning" title="Ask your admin for a code" text="Your company’s Shiftyard doesn’t send e-mail." />
+        <InlineBanner
+          tone="warning"
+          title="Ask your admin for a code"
+          text="Your company’s Shiftyard doesn’t send e-mail."
+        />
       )}
       <CodeField form={form} name="code" label="Reset code" />
       <EmailField form={form} />

@@ -3,7 +3,13 @@ import { useForm } from 'react-hook-form';
 
 import { DiscardSheet, FormField, SegmentedControl, SubmitButton, useSheet } from '../../components';
 import { AuthScreen, CodeField, EmailField, NewPasswordField, useAuth } from '../../features/auth';
-import { CompanyNameField, CurrencyField, getRegionDefaults, TIME_ZONE_RULES, TimeZoneField } from '../../features/company';
+import {
+  CompanyNameField,
+  CurrencyField,
+  getRegionDefaults,
+  TIME_ZONE_RULES,
+  TimeZoneField,
+} from '../../features/company';
 import { NameField } from '../../features/team';
 import { useServices } from '../../runtime';
 
@@ -13,8 +19,16 @@ const MODE_OPTIONS = [
 ];
 
 const TEXTS_BY_MODE = {
-  company: { title: 'Set up your company', text: 'You’ll be its admin, and invite your crew next.', submitLabel: 'Create company' },
-  invite: { title: 'Join your team', text: 'Enter the 8-character code from your admin.', submitLabel: 'Join company' },
+  company: {
+    title: 'Set up your company',
+    text: 'You’ll be its admin, and invite your crew next.',
+    submitLabel: 'Create company',
+  },
+  invite: {
+    title: 'Join your team',
+    text: 'Enter the 8-character code from your admin.',
+    submitLabel: 'Join company',
+  },
 };
 
 export function SignUpScreen({ navigation, route }) {
@@ -25,7 +39,14 @@ export function SignUpScreen({ navigation, route }) {
   const { locale } = useServices();
   const discardSheet = useSheet();
   const form = useForm({
-    defaultValues: { inviteCode: '', companyName: '', name: '', email: '', password: '', ...getRegionDefaults(locale) },
+    defaultValues: {
+      inviteCode: '',
+      companyName: '',
+      name: '',
+      email: '',
+      password: '',
+      ...getRegionDefaults(locale),
+    },
   });
   usePreventRemove(form.formState.isDirty, ({ data }) => discardSheet.open(data.action));
 
@@ -33,11 +54,23 @@ export function SignUpScreen({ navigation, route }) {
     return signUp(isJoining ? { ...account, inviteCode } : { ...account, companyName, timeZone, currency });
   }
 
-  const getNextFieldProps = (name) => ({ returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: () => form.setFocus(name) });
+  const getNextFieldProps = (name) => ({
+    returnKeyType: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: () => form.setFocus(name),
+  });
 
   return (
-    <AuthScreen title={title} text={text} actions={<SubmitButton form={form} label={submitLabel} onSubmit={handleSubmit} />}>
-      <SegmentedControl options={MODE_OPTIONS} value={mode} onChange={(nextMode) => navigation.setParams({ mode: nextMode })} />
+    <AuthScreen
+      title={title}
+      text={text}
+      actions={<SubmitButton form={form} label={submitLabel} onSubmit={handleSubmit} />}
+    >
+      <SegmentedControl
+        options={MODE_OPTIONS}
+        value={mode}
+        onChange={(nextMode) => navigation.setParams({ mode: nextMode })}
+      />
       {isJoining ? (
         <CodeField form={form} name="inviteCode" label="Invite code" {...getNextFieldProps('name')} />
       ) : (

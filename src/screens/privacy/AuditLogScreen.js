@@ -20,15 +20,33 @@ export function AuditLogScreen() {
   );
   const header = (
     <Row gap={8} align="flex-start" style={{ marginBottom: 4 }}>
-      <MemberField includesInactive noneLabel="Everyone" icon={null} value={filters.memberId} style={{ flex: 3 }}
-        onChange={(memberId) => setFilters({ ...filters, memberId })} />
-      <DateField label="Up to" icon={null} value={filters.lastDate ?? today} text={filters.lastDate ? formatShortDate(filters.lastDate, today) : 'Today'} maxDate={today} style={{ flex: 2 }}
-        onChange={(lastDate) => setFilters({ ...filters, lastDate })} />
+      <MemberField
+        includesInactive
+        noneLabel="Everyone"
+        icon={null}
+        value={filters.memberId}
+        style={{ flex: 3 }}
+        onChange={(memberId) => setFilters({ ...filters, memberId })}
+      />
+      <DateField
+        label="Up to"
+        icon={null}
+        value={filters.lastDate ?? today}
+        text={filters.lastDate ? formatShortDate(filters.lastDate, today) : 'Today'}
+        maxDate={today}
+        style={{ flex: 2 }}
+        onChange={(lastDate) => setFilters({ ...filters, lastDate })}
+      />
     </Row>
   );
   return (
     <Screen title="Audit log" header={header} query={logs} subject="the audit log">
-      <RecordList list={logs} layout="rows" renderItem={renderLog} empty={<NoResultsView onClear={() => setFilters(NO_FILTERS)} />} />
+      <RecordList
+        list={logs}
+        layout="rows"
+        renderItem={renderLog}
+        empty={<NoResultsView onClear={() => setFilters(NO_FILTERS)} />}
+      />
     </Screen>
   );
 }

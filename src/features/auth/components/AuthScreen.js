@@ -23,11 +23,15 @@ export function AuthScreen({ title, text, actions, children }) {
     <Screen appBar={appBar} style={styles.screen}>
       <ScreenScroll gap={20} contentContainerStyle={styles.content}>
         <Stack gap={4}>
-          <AppText variant="titleLarge" role="heading">{title}</AppText>
+          <AppText variant="titleLarge" role="heading">
+            {title}
+          </AppText>
           <AppText isSecondary>{text}</AppText>
         </Stack>
         {children}
-        <Stack gap={8} style={styles.actions}>{actions}</Stack>
+        <Stack gap={8} style={styles.actions}>
+          {actions}
+        </Stack>
       </ScreenScroll>
     </Screen>
   );

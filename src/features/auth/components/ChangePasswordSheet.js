@@ -14,8 +14,15 @@ export function ChangePasswordSheet(sheetProps) {
   }
 
   return (
-    <FormSheet {...sheetProps} icon="lock-closed" title="Change password" subtitle="Your other devices will be signed out."
-      form={form} submitLabel="Save new password" onSubmit={handleSubmit}>
+    <FormSheet
+      {...sheetProps}
+      icon="lock-closed"
+      title="Change password"
+      subtitle="Your other devices will be signed out."
+      form={form}
+      submitLabel="Save new password"
+      onSubmit={handleSubmit}
+    >
       <PasswordField form={form} name="currentPassword" label="Current password" />
       <NewPasswordField form={form} name="newPassword" label="New password" />
     </FormSheet>

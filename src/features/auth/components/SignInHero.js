@@ -31,7 +31,9 @@ export function SignInHero() {
       <Stack gap={16} style={[styles.text, isExpanded && styles.expandedText]}>
         <Row gap={10}>
           <Logo isOnHero />
-          <AppText variant="title" color={colorOnHero}>Shiftyard</AppText>
+          <AppText variant="title" color={colorOnHero}>
+            Shiftyard
+          </AppText>
         </Row>
         {isExpanded && (
           <AppText variant="titleLarge" color={colorOnHero} maxFontSizeMultiplier={1}>

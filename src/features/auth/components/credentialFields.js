@@ -10,28 +10,57 @@ const SHORT_PASSWORD_MESSAGE = `Use at least ${MIN_PASSWORD_LENGTH} characters.`
 
 export function EmailField(props) {
   return (
-    <FormField name="email" label="E-mail" kind="email" icon="mail-outline" autoComplete="email" textContentType="username"
-      rules={requireValue('Enter your e-mail address.', EMAIL_RULES)} {...props} />
+    <FormField
+      name="email"
+      label="E-mail"
+      kind="email"
+      icon="mail-outline"
+      autoComplete="email"
+      textContentType="username"
+      rules={requireValue('Enter your e-mail address.', EMAIL_RULES)}
+      {...props}
+    />
   );
 }
 
 export function PasswordField(props) {
   return (
-    <FormField kind="password" icon="lock-closed-outline" autoComplete="current-password" rules={{ required: 'Enter your password.' }} {...props} />
+    <FormField
+      kind="password"
+      icon="lock-closed-outline"
+      autoComplete="current-password"
+      rules={{ required: 'Enter your password.' }}
+      {...props}
+    />
   );
 }
 
 export function NewPasswordField(props) {
   return (
-    <PasswordField autoComplete="new-password" placeholder={`At least ${MIN_PASSWORD_LENGTH} characters`}
-      rules={{ required: SHORT_PASSWORD_MESSAGE, minLength: { value: MIN_PASSWORD_LENGTH, message: SHORT_PASSWORD_MESSAGE } }} {...props} />
+    <PasswordField
+      autoComplete="new-password"
+      placeholder={`At least ${MIN_PASSWORD_LENGTH} characters`}
+      rules={{
+        required: SHORT_PASSWORD_MESSAGE,
+        minLength: { value: MIN_PASSWORD_LENGTH, message: SHORT_PASSWORD_MESSAGE },
+      }}
+      {...props}
+    />
   );
 }
 
 function CodeInput({ value, onChange, ...props }) {
   return (
-    <TextField kind="code" autoComplete="one-time-code" placeholder="•••• ••••" maxFontSizeMultiplier={1.2} inputStyle={styles.code}
-      value={formatCode(value)} onChange={(text) => onChange(parseCode(text))} {...props} />
+    <TextField
+      kind="code"
+      autoComplete="one-time-code"
+      placeholder="•••• ••••"
+      maxFontSizeMultiplier={1.2}
+      inputStyle={styles.code}
+      value={formatCode(value)}
+      onChange={(text) => onChange(parseCode(text))}
+      {...props}
+    />
   );
 }
 
@@ -41,5 +70,11 @@ export function CodeField(props) {
 }
 
 const styles = StyleSheet.create({
-  code: { minHeight: 60, fontFamily: FONT_FAMILIES[700], fontSize: 22, letterSpacing: 8, textAlign: 'center' },
+  code: {
+    minHeight: 60,
+    fontFamily: FONT_FAMILIES[700],
+    fontSize: 22,
+    letterSpacing: 8,
+    textAlign: 'center',
+  },
 });

@@ -15,7 +15,11 @@ export const TIME_ZONE_OPTIONS = Object.entries(countriesByTimeZone)
   .map(([value, country]) => ({ value, label: formatTimeZone(value), caption: country }))
   .sort((first, second) => compareText(first.label, second.label));
 
-export const CURRENCY_OPTIONS = Object.entries(currencyNames).map(([value, label]) => ({ value, label, caption: value }));
+export const CURRENCY_OPTIONS = Object.entries(currencyNames).map(([value, label]) => ({
+  value,
+  label,
+  caption: value,
+}));
 
 function isKnownToPhone(timeZone) {
   try {
@@ -28,7 +32,8 @@ function isKnownToPhone(timeZone) {
 
 /** An older phone lacks the newest zone names, and could then show no time at all. */
 export const TIME_ZONE_RULES = {
-  validate: (timeZone) => isKnownToPhone(timeZone) || 'This phone doesn’t know this time zone. Pick a nearby city.',
+  validate: (timeZone) =>
+    isKnownToPhone(timeZone) || 'This phone doesn’t know this time zone. Pick a nearby city.',
 };
 
 /** Returns the phone's `timeZone` and `currency`, or a default where the server would refuse its value. */

@@ -9,6 +9,10 @@ export const AuditLogRow = memo(function AuditLogRow({ log, getMemberName, timeZ
   const actorName = log.memberId ? getMemberName(log.memberId) : 'Shiftyard';
   const date = formatDate(toLocalDate(log.at, timeZone), today);
   return (
-    <ListRow title={title} subtitle={`${actorName} · ${date}, ${formatTime(log.at, timeZone)}`} leading={<IconTile icon={icon} tone={tone} />} />
+    <ListRow
+      title={title}
+      subtitle={`${actorName} · ${date}, ${formatTime(log.at, timeZone)}`}
+      leading={<IconTile icon={icon} tone={tone} />}
+    />
   );
 });

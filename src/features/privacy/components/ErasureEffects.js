@@ -3,7 +3,11 @@ import { AppText, Icon, InsetPanel, Row } from '../../../components';
 const EFFECTS = [
   { icon: 'person-remove', tone: 'danger', text: 'The name becomes “Former member”.' },
   { icon: 'trash', tone: 'danger', text: 'The e-mail address, password and personal notes are deleted.' },
-  { icon: 'checkmark-circle', tone: 'success', text: 'Hours, leave days and quantities stay in the reports.' },
+  {
+    icon: 'checkmark-circle',
+    tone: 'success',
+    text: 'Hours, leave days and quantities stay in the reports.',
+  },
 ];
 
 export function ErasureEffects() {

@@ -18,14 +18,28 @@ export function MemberDataRows({ member }) {
       <RowGroup>
         <ExportRow member={member} title="Export data" />
         {!member.erasedAt && (
-          <ListRow title="Erase person" titleTone="danger"
-            subtitle={member.erasureRequestedAt ? 'They have asked for this' : 'Their hours stay, without a name'}
-            leading={<IconTile icon="trash" tone="danger" />} hasChevron onPress={() => eraseSheet.open(member)} />
+          <ListRow
+            title="Erase person"
+            titleTone="danger"
+            subtitle={
+              member.erasureRequestedAt ? 'They have asked for this' : 'Their hours stay, without a name'
+            }
+            leading={<IconTile icon="trash" tone="danger" />}
+            hasChevron
+            onPress={() => eraseSheet.open(member)}
+          />
         )}
       </RowGroup>
-      <ConfirmSheet {...eraseSheet.props} icon="trash" title={`Erase ${eraseSheet.value?.name}?`} subtitle="This can’t be undone."
+      <ConfirmSheet
+        {...eraseSheet.props}
+        icon="trash"
+        title={`Erase ${eraseSheet.value?.name}?`}
+        subtitle="This can’t be undone."
         text="Run their last payroll first: afterwards no report says whose hours these are."
-        confirmLabel="Erase for good" isDestructive onConfirm={handleErase}>
+        confirmLabel="Erase for good"
+        isDestructive
+        onConfirm={handleErase}
+      >
         <ErasureEffects />
       </ConfirmSheet>
     </>

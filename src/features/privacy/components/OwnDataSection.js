@@ -20,20 +20,43 @@ export function OwnDataSection() {
       <RowGroup>
         <ExportRow member={member} title="Export my data" />
         {member.erasureRequestedAt ? (
-          <ListRow title="Deletion requested" subtitle="Waiting for an admin" leading={<IconTile icon="hourglass" tone="warning" />}
-            hasChevron onPress={() => withdrawSheet.open()} />
+          <ListRow
+            title="Deletion requested"
+            subtitle="Waiting for an admin"
+            leading={<IconTile icon="hourglass" tone="warning" />}
+            hasChevron
+            onPress={() => withdrawSheet.open()}
+          />
         ) : (
-          <ListRow title="Ask to delete my account" titleTone="danger" leading={<IconTile icon="trash" tone="danger" />}
-            hasChevron onPress={() => requestSheet.open()} />
+          <ListRow
+            title="Ask to delete my account"
+            titleTone="danger"
+            leading={<IconTile icon="trash" tone="danger" />}
+            hasChevron
+            onPress={() => requestSheet.open()}
+          />
         )}
       </RowGroup>
-      <ConfirmSheet {...requestSheet.props} icon="trash" title="Delete your account?"
+      <ConfirmSheet
+        {...requestSheet.props}
+        icon="trash"
+        title="Delete your account?"
         text="Your admins get your request. You can keep using Shiftyard until one of them carries it out."
-        confirmLabel="Send request" isDestructive onConfirm={handleRequest}>
+        confirmLabel="Send request"
+        isDestructive
+        onConfirm={handleRequest}
+      >
         <ErasureEffects />
       </ConfirmSheet>
-      <ConfirmSheet {...withdrawSheet.props} icon="hourglass" title="Keep your account?" text="No admin has carried out your request yet."
-        confirmLabel="Withdraw request" cancelLabel="Leave it open" onConfirm={withdrawErasureRequest} />
+      <ConfirmSheet
+        {...withdrawSheet.props}
+        icon="hourglass"
+        title="Keep your account?"
+        text="No admin has carried out your request yet."
+        confirmLabel="Withdraw request"
+        cancelLabel="Leave it open"
+        onConfirm={withdrawErasureRequest}
+      />
     </Section>
   );
 }

@@ -3,7 +3,8 @@ import { addDays, toInstant } from '../../../lib/dates';
 import { compareText } from '../../../lib/search';
 import { useSession } from '../../../runtime';
 
-const compareByNewest = (first, second) => Date.parse(second.at) - Date.parse(first.at) || compareText(second.id, first.id);
+const compareByNewest = (first, second) =>
+  Date.parse(second.at) - Date.parse(first.at) || compareText(second.id, first.id);
 
 const matchesFilters = (log, { memberId, before }) =>
   (!memberId || log.memberId === memberId) && (!before || Date.parse(log.at) < Date.parse(before));

@@ -79,6 +79,8 @@ export function describeAuditLog({ action, entity, entityId }, getMemberName) {
   const { noun = toWords(entity), icon = 'document-text', tone = 'neutral' } = ENTITIES[entity] ?? {};
   const object = (entity === 'member' && getMemberName(entityId)) || noun;
   const verb = VERBS[action];
-  const title = SENTENCES[`${entity}.${action}`] ?? (verb ? `${verb} ${object}` : `Changed ${object} (${toWords(action)})`);
+  const title =
+    SENTENCES[`${entity}.${action}`] ??
+    (verb ? `${verb} ${object}` : `Changed ${object} (${toWords(action)})`);
   return { title, icon, tone };
 }

@@ -13,14 +13,24 @@ export function CodePanel({ code, expiresAt, shareText }) {
   return (
     <>
       <InsetPanel style={styles.panel}>
-        <AppText variant="titleLarge" align="center" selectable maxFontSizeMultiplier={1.2} style={styles.code}>
+        <AppText
+          variant="titleLarge"
+          align="center"
+          selectable
+          maxFontSizeMultiplier={1.2}
+          style={styles.code}
+        >
           {formatCode(code)}
         </AppText>
         <AppText variant="caption" align="center" isSecondary>
           Works once, until {expiryDate}, {formatTime(expiresAt, timeZone)}
         </AppText>
       </InsetPanel>
-      <ActionButton label="Share" icon="share-social" onPress={() => sharing.shareText(shareText).catch(showErrorToast)} />
+      <ActionButton
+        label="Share"
+        icon="share-social"
+        onPress={() => sharing.shareText(shareText).catch(showErrorToast)}
+      />
     </>
   );
 }

@@ -12,12 +12,22 @@ export function EditMemberSheet({ member, ...sheetProps }) {
   const form = useForm({ defaultValues: { name: member.name, role: member.role } });
   const role = useWatch({ control: form.control, name: 'role' });
   return (
-    <FormSheet {...sheetProps} icon="person" title="Name and role" subtitle={member.email} form={form}
-      onSubmit={(values) => updateMember(member.id, values)}>
+    <FormSheet
+      {...sheetProps}
+      icon="person"
+      title="Name and role"
+      subtitle={member.email}
+      form={form}
+      onSubmit={(values) => updateMember(member.id, values)}
+    >
       <NameField form={form} />
       <FormField form={form} name="role" as={RoleField} />
       {isSelf && role !== 'admin' && (
-        <InlineBanner tone="warning" title="You will lose the Admin area" text="Only another admin can give it back." />
+        <InlineBanner
+          tone="warning"
+          title="You will lose the Admin area"
+          text="Only another admin can give it back."
+        />
       )}
     </FormSheet>
   );

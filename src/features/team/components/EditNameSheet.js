@@ -10,8 +10,14 @@ export function EditNameSheet(sheetProps) {
   const { updateOwnName } = useMemberActions();
   const form = useForm({ defaultValues: { name: useSession().member.name } });
   return (
-    <FormSheet {...sheetProps} icon="person" title="Your name" subtitle="Your colleagues see it on shifts and tasks."
-      form={form} onSubmit={({ name }) => updateOwnName(name)}>
+    <FormSheet
+      {...sheetProps}
+      icon="person"
+      title="Your name"
+      subtitle="Your colleagues see it on shifts and tasks."
+      form={form}
+      onSubmit={({ name }) => updateOwnName(name)}
+    >
       <NameField form={form} autoComplete="name" />
     </FormSheet>
   );

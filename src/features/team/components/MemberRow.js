@@ -7,7 +7,13 @@ export const MemberRow = memo(function MemberRow({ member, onPress }) {
   return (
     <ListRow
       title={member.name}
-      subtitle={member.email && <AppText variant="caption" isSecondary numberOfLines={1}>{member.email}</AppText>}
+      subtitle={
+        member.email && (
+          <AppText variant="caption" isSecondary numberOfLines={1}>
+            {member.email}
+          </AppText>
+        )
+      }
       leading={<InitialsAvatar id={member.id} name={member.name} />}
       trailing={<ToneBadge {...getMemberBadge(member)} />}
       onPress={() => onPress(member)}

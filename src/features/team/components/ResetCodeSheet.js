@@ -14,12 +14,17 @@ export function ResetCodeSheet({ member, ...sheetProps }) {
   return (
     <ModalSheet {...sheetProps} icon="key" title="Reset password" subtitle={member.name}>
       <AppText isSecondary>
-        Give the code only to {getFirstName(member.name)}. They tap “Forgot password?”, then “I have a code”, and choose a new password.
+        Give the code only to {getFirstName(member.name)}. They tap “Forgot password?”, then “I have a code”,
+        and choose a new password.
       </AppText>
       {resetCode ? (
         <CodePanel {...resetCode} shareText={formatResetMessage(resetCode.code)} />
       ) : (
-        <SubmitButton form={form} label="Create reset code" onSubmit={async () => setResetCode(await createResetCode(member.id))} />
+        <SubmitButton
+          form={form}
+          label="Create reset code"
+          onSubmit={async () => setResetCode(await createResetCode(member.id))}
+        />
       )}
     </ModalSheet>
   );

@@ -12,7 +12,12 @@ const ROLE_HINTS = {
 export function RoleField({ value, onChange, error, isOnBackground }) {
   return (
     <FieldFrame label="Role" hint={ROLE_HINTS[value]} error={error}>
-      <SegmentedControl options={ROLE_OPTIONS} value={value} onChange={onChange} isOnBackground={isOnBackground} />
+      <SegmentedControl
+        options={ROLE_OPTIONS}
+        value={value}
+        onChange={onChange}
+        isOnBackground={isOnBackground}
+      />
     </FieldFrame>
   );
 }

@@ -1,8 +1,10 @@
 import { formatCode } from '../../auth';
 
-const getJoinInstruction = (companyName) => `Join ${companyName} on Shiftyard: open the app, tap “Use invite code” and enter`;
+const getJoinInstruction = (companyName) =>
+  `Join ${companyName} on Shiftyard: open the app, tap “Use invite code” and enter`;
 
-export const formatInviteMessage = (companyName, invite) => `${getJoinInstruction(companyName)} ${formatCode(invite.code)}`;
+export const formatInviteMessage = (companyName, invite) =>
+  `${getJoinInstruction(companyName)} ${formatCode(invite.code)}`;
 
 export function formatInviteList(companyName, invites) {
   const lines = invites.map(({ email, code }) => `${email}: ${formatCode(code)}`);
