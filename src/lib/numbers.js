@@ -1,5 +1,5 @@
 // Quantities and money are decimal strings. Calculate with big.js; `Number` is only for display.
-import Big from 'big.js';
+import { Big } from 'big.js';
 
 const LOCALE = 'en-GB';
 const quantityFormat = new Intl.NumberFormat(LOCALE, { maximumFractionDigits: 3 });
