@@ -48,7 +48,7 @@ module.exports = defineConfig([
   },
   { files: ['**/*.test.js', 'test/**'], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
   {
-    files: ['**/*.config.js', 'dev/start.js', 'e2e/**'],
+    files: ['**/*.config.js', '.ci/*.js', 'dev/start.js', 'e2e/**'],
     languageOptions: { globals: globals.node },
     // Playwright's fixtures receive a function named `use`.
     rules: { 'react-hooks/rules-of-hooks': 'off' },
