@@ -1,14 +1,15 @@
 import { useCallback, useMemo, useState } from 'react';
 
 import {
-  ActionButton,
   FilterChips,
   IconButton,
+  MenuSheet,
   NoResultsView,
   RecordList,
   Screen,
   SearchField,
   StateView,
+  useSheet,
 } from '../../components';
 import { AssetCard, filterAssets, useAssets, useBookingCaptions } from '../../features/asset';
 import { useSearch } from '../../lib/useSearch';
@@ -20,6 +21,7 @@ export function AssetsScreen({ navigation }) {
   const assets = useAssets();
   const getBookingCaption = useBookingCaptions();
   const search = useSearch();
+  const addMenu = useSheet();
   const [status, setStatus] = useState(null);
   const filtered = useMemo(
     () => assets.items && filterAssets(assets.items, { term: search.term, status }, today),
@@ -39,10 +41,10 @@ export function AssetsScreen({ navigation }) {
     ),
     [getBookingCaption, openAsset, today],
   );
-  const openForm = () => navigation.navigate('AssetForm');
+  const createAction = { label: 'New asset', icon: 'add', onPress: () => navigation.navigate('AssetForm') };
   const importAction = {
-    label: 'Import from a spreadsheet',
-    icon: 'document-attach-outline',
+    label: 'Import from a file',
+    icon: 'document-attach',
     onPress: () => navigation.navigate('Import', { kind: 'assets' }),
   };
 
@@ -60,7 +62,7 @@ export function AssetsScreen({ navigation }) {
           ? 'Keep your vehicles and equipment here, with their bookings and service dates.'
           : 'Vehicles and equipment appear here once a manager adds them.'
       }
-      action={canManage && { label: 'Create first asset', icon: 'add', onPress: openForm }}
+      action={canManage && { ...createAction, label: 'Create first asset' }}
       secondaryAction={canManage && importAction}
     />
   );
@@ -70,7 +72,11 @@ export function AssetsScreen({ navigation }) {
       title="Assets"
       query={assets}
       subject="assets"
-      actions={canManage && <IconButton variant="primary" icon="add" label="Add asset" onPress={openForm} />}
+      actions={
+        canManage && (
+          <IconButton variant="primary" icon="add" label="Add assets" onPress={() => addMenu.open()} />
+        )
+      }
       header={
         hasAssets && (
           <>
@@ -84,9 +90,9 @@ export function AssetsScreen({ navigation }) {
         list={assets}
         items={filtered?.items}
         renderItem={renderAsset}
-        footer={canManage && <ActionButton variant="text" isCompact {...importAction} />}
         empty={hasAssets ? <NoResultsView term={search.term} onClear={clearFilters} /> : emptyState}
       />
+      <MenuSheet {...addMenu.props} title="Add assets" actions={[createAction, importAction]} />
     </Screen>
   );
 }
