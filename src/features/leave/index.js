@@ -15,4 +15,5 @@ export { TypeField } from './components/TypeField';
 export { useLeaveChanges } from './hooks/useLeaveChanges';
 export { useLeaveApprovals, useLeaveRequest, useLeaveRequests } from './hooks/useLeaveRequests';
 export { useOwnLeave } from './hooks/useOwnLeave';
+export { LEAVE_TYPES } from './lib/appearance';
 export { evaluateDraft } from './lib/draft';
