@@ -1,5 +1,5 @@
 -- +goose Up
--- Rows that one request created share series_id, which is the id of the first of them.
+-- The rows of a repeated booking share series_id, which is the id of the first of them.
 -- The maximum duration gives range queries an upper bound on ends_at.
 CREATE TABLE assignments (
   company_id uuid NOT NULL,

@@ -83,15 +83,15 @@ func (a *Assignment) getVisibleProjectID(actor access.Actor) *uuid.UUID {
 
 func (a *Assignment) toAPI(actor access.Actor, conflicts []api.AssignmentConflict) api.Assignment {
 	return api.Assignment{
-		ID:        a.ID,
-		ProjectID: optional.ToNullable(a.getVisibleProjectID(actor)),
-		MemberID:  optional.ToNullable(a.MemberID),
-		AssetID:   optional.ToNullable(a.AssetID),
-		SeriesID:  optional.ToNullable(a.SeriesID),
-		Start:     a.StartsAt,
-		End:       a.EndsAt,
-		Conflicts: append([]api.AssignmentConflict{}, conflicts...),
-		UpdatedAt: a.UpdatedAt,
+		ID:         a.ID,
+		ProjectID:  optional.ToNullable(a.getVisibleProjectID(actor)),
+		MemberID:   optional.ToNullable(a.MemberID),
+		AssetID:    optional.ToNullable(a.AssetID),
+		IsRepeated: a.SeriesID != nil,
+		Start:      a.StartsAt,
+		End:        a.EndsAt,
+		Conflicts:  append([]api.AssignmentConflict{}, conflicts...),
+		UpdatedAt:  a.UpdatedAt,
 	}
 }
 

@@ -73,14 +73,14 @@ func listCalendarAssignments(tx *gorm.DB, params api.GetCalendarParams) ([]api.C
 	for index := range assignments {
 		assignment := &assignments[index]
 		items[index] = api.CalendarAssignment{
-			ID:        assignment.ID,
-			ProjectID: assignment.getVisibleProjectID(actor),
-			MemberID:  assignment.MemberID,
-			AssetID:   assignment.AssetID,
-			SeriesID:  assignment.SeriesID,
-			Start:     assignment.StartsAt,
-			End:       assignment.EndsAt,
-			Conflicts: conflicts.findDisplayedConflicts(assignment),
+			ID:         assignment.ID,
+			ProjectID:  assignment.getVisibleProjectID(actor),
+			MemberID:   assignment.MemberID,
+			AssetID:    assignment.AssetID,
+			IsRepeated: assignment.SeriesID != nil,
+			Start:      assignment.StartsAt,
+			End:        assignment.EndsAt,
+			Conflicts:  conflicts.findDisplayedConflicts(assignment),
 		}
 	}
 	return items, nil
