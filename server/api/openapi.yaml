@@ -3553,13 +3553,13 @@ components:
         unratedMemberIds: {type: array, items: {type: string, format: uuid}}
     Assignment:
       type: object
-      required: [id, projectId, memberId, assetId, seriesId, start, end, conflicts, updatedAt]
+      required: [id, projectId, memberId, assetId, isRepeated, start, end, conflicts, updatedAt]
       properties:
         id: {type: string, format: uuid}
         projectId: {type: string, format: uuid, nullable: true}
         memberId: {type: string, format: uuid, nullable: true}
         assetId: {type: string, format: uuid, nullable: true}
-        seriesId: {type: string, format: uuid, nullable: true, description: Set if it repeats}
+        isRepeated: {type: boolean}
         start: {type: string, format: date-time}
         end: {type: string, format: date-time}
         conflicts: {type: array, items: {$ref: '#/components/schemas/AssignmentConflict'}}
@@ -3670,7 +3670,7 @@ components:
         projectId: {type: string, format: uuid}
         memberId: {type: string, format: uuid}
         assetId: {type: string, format: uuid}
-        seriesId: {type: string, format: uuid}
+        isRepeated: {type: boolean, x-go-type-skip-optional-pointer: true}
         start: {type: string, format: date-time}
         end: {type: string, format: date-time}
         conflicts:
