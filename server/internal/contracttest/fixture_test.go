@@ -10,6 +10,7 @@ import (
 
 	"shiftyard/server/dev/demo"
 	"shiftyard/server/internal/apitest"
+	"shiftyard/server/internal/application"
 	"shiftyard/server/internal/database"
 )
 
@@ -25,9 +26,9 @@ type fixture struct {
 	tablesWithID []string
 }
 
-func newFixture(t *testing.T) *fixture {
+func newFixture(t *testing.T, configure ...func(*application.Options)) *fixture {
 	t.Parallel()
-	server := apitest.NewServer(t)
+	server := apitest.NewServer(t, configure...)
 	require.NoError(t, demo.Seed(t.Context(), server.Application, demoAccountsPath))
 	f := &fixture{t: t, server: server, company: &apitest.Company{ID: demo.CompanyID, Server: server}}
 	f.company.Admin = f.company.SignIn(demo.NewID("member", "dana"))
