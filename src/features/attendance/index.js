@@ -1,0 +1,15 @@
+export { ClockHero } from './components/ClockHero';
+export { OnSiteCard } from './components/OnSiteCard';
+export { OnSiteGroupHeading, OnSitePersonRow } from './components/OnSiteRows';
+export { ScanDetails } from './components/ScanDetails';
+export { ScanForecast } from './components/ScanForecast';
+export { ScanHeadline } from './components/ScanHeadline';
+export { ScanProblemSheet } from './components/ScanProblemSheet';
+export { ScanResultRecorder } from './components/ScanResultRecorder';
+export { TimesheetLink } from './components/TimesheetLink';
+export { WaitingScans } from './components/WaitingScans';
+export { WeekCard } from './components/WeekCard';
+export { WorkSessionRow } from './components/WorkSessionRow';
+export { useOnSite, useTimesheet, useWorkSession, WORK_SESSION_ENTITY } from './hooks/useAttendanceQueries';
+export { useScan } from './hooks/useScan';
+export { formatSessionDuration, formatSessionTimes, formatShortDuration } from './lib/workSessions';
