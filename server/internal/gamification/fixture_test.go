@@ -8,14 +8,15 @@ import (
 
 	"shiftyard/server/api"
 	"shiftyard/server/internal/apitest"
+	"shiftyard/server/internal/attendance/attendancetest"
 	"shiftyard/server/internal/propertytest"
 )
 
 func TestMain(m *testing.M) { propertytest.RunSeeded(m) }
 
-// fixture is a company with one project.
+// fixture is a company with one site and one project.
 type fixture struct {
-	*apitest.Company
+	*attendancetest.Fixture
 	projectID uuid.UUID
 }
 
@@ -26,9 +27,9 @@ func newFixture(t *testing.T) fixture {
 }
 
 func addFixture(server *apitest.Server) fixture {
-	company := server.NewCompany()
+	company := attendancetest.AddFixture(server)
 	project := apitest.Decode[api.Project](company.Manager.Post("/projects", apitest.JSON{"name": "Riverside"}))
-	return fixture{Company: company, projectID: project.ID}
+	return fixture{Fixture: company, projectID: project.ID}
 }
 
 // completeTask adds a done task for assignee, and returns its path.

@@ -51,8 +51,9 @@ function NextPageFooter({ list }) {
  * Draws a `useRecordList` result, with its loading and empty states and further pages.
  *
  * `renderItem(record, index)` should be a stable function that returns a memoized row. `layout` is
- * `cards` (each row draws its own card) or `rows` (one card with dividers; `dividerInset={null}` for
- * none). `header` and `footer` scroll with the list. `empty` is a `StateView` or `NoResultsView`, or a
+ * `cards` (each row draws its own card), `rows` (one card with dividers; `dividerInset={null}` for
+ * none) or `plain` (no frame and no gap, for headings between `CardSlice`s).
+ * `header` and `footer` scroll with the list. `empty` is a `StateView` or `NoResultsView`, or a
  * single row if there is a `header`. Other props go to FlashList.
  */
 export function RecordList({
@@ -77,7 +78,9 @@ export function RecordList({
           {renderItem(item, index)}
         </CardSlice>
       ) : (
-        <View style={index !== lastIndex && styles.spacedCard}>{renderItem(item, index)}</View>
+        <View style={layout === 'cards' && index !== lastIndex && styles.spacedCard}>
+          {renderItem(item, index)}
+        </View>
       ),
     [dividerInset, lastIndex, layout, renderItem, styles],
   );

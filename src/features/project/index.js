@@ -1,4 +1,16 @@
+export { CustomerProjects } from './components/CustomerProjects';
+export { GroupedTaskList } from './components/GroupedTaskList';
+export { HomeTasks } from './components/HomeTasks';
+export { ProjectCard } from './components/ProjectCard';
 export { ProjectField } from './components/ProjectField';
 export { ProjectIcon } from './components/ProjectIcon';
+export { ProjectMenu } from './components/ProjectMenu';
+export { ProjectStatusField } from './components/ProjectStatusField';
+export { ProjectSummary } from './components/ProjectSummary';
+export { ProjectTaskList } from './components/ProjectTaskList';
+export { TaskSheet } from './components/TaskSheet';
+export { useProjectActions } from './hooks/useProjectActions';
 export { useProject, useProjects, useProjectsById } from './hooks/useProjects';
-export { getProjectTone } from './lib/projects';
+export { useTask, useTasks } from './hooks/useTasks';
+export { getOverdueTile } from './lib/overdueTile';
+export { getProjectTone, isArchived, PROJECT_STATUS_BADGES } from './lib/projects';

@@ -1,8 +1,7 @@
 import { countDaysBetween } from '../../../lib/dates';
 import { compareByName, compareText } from '../../../lib/search';
-import { pickTone } from '../../../theme';
 
-const PROJECT_TONES = ['info', 'teal', 'violet', 'success'];
+const PROJECT_TONES = ['violet', 'teal', 'success', 'info'];
 
 /** The props of each status's `ToneBadge`, in the order of the filter chips. */
 export const PROJECT_STATUS_BADGES = {
@@ -13,8 +12,8 @@ export const PROJECT_STATUS_BADGES = {
   archived: { label: 'Archived', tone: 'neutral' },
 };
 
-/** Returns the tone that identifies the project `id` on every screen. */
-export const getProjectTone = (id) => pickTone(id, PROJECT_TONES);
+/** Returns the tone that identifies the project `id` on every screen, from the UUID's last digit. */
+export const getProjectTone = (id) => PROJECT_TONES[Number.parseInt(id.at(-1), 16) % PROJECT_TONES.length];
 
 export const isArchived = (project) => project.status === 'archived';
 
