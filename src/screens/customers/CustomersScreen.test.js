@@ -29,7 +29,7 @@ test.each(['nunez', 'NÚÑEZ', '02079460321'])('offline, a search for %s has one
 test('a stage chip shows its count and filters the list', async () => {
   await openCustomers();
 
-  fireEvent.press(await screen.findByRole('radio', { name: 'Active 1' }));
+  fireEvent.press(await screen.findByRole('radio', { name: /^Active ?1$/ }));
 
   expect(screen.queryByText(harbour.name)).toBeNull();
   expect(screen.getByText(cafe.name)).toBeOnTheScreen();

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import { useApiQuery, useRecord, useRecordList } from '../../../api';
 import { compareByName } from '../../../lib/search';
@@ -17,12 +17,12 @@ export const useCustomer = (id) => useRecord({ ...CUSTOMERS, id });
 function useDirectory() {
   const directory = useRecordList(LIST_OPTIONS);
   const isOnline = useIsOnline();
-  const { items: storedItems, nextCursor } = directory.data ?? {};
-  const shouldLoadMore = isOnline && storedItems?.length < OFFLINE_CUSTOMER_COUNT;
-  const loadMore = useEffectEvent(() => directory.loadMore());
+  const { data, loadMore, loadMoreError } = directory;
+  const shouldLoadMore = isOnline && !loadMoreError && data?.items.length < OFFLINE_CUSTOMER_COUNT;
+  // loadMore changes with each render, and does nothing during a request or after the last page.
   useEffect(() => {
-    if (shouldLoadMore && nextCursor) loadMore();
-  }, [nextCursor, shouldLoadMore]);
+    if (shouldLoadMore) loadMore();
+  }, [loadMore, shouldLoadMore]);
   return directory;
 }
 
