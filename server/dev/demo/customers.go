@@ -20,7 +20,7 @@ func (s *seeder) seedCustomers() {
 		})
 	}
 	for _, contact := range []struct{ customerKey, name, jobTitle, phone, email string }{
-		{"harbour", "Grace Whitfield", "Development manager", "07700 900231", "grace@harbourhomes.example"},
+		{"harbour", "Grace Lindqvist", "Development manager", "07700 900231", "grace@harbourhomes.example"},
 		{"brandt", "Jürgen Brandt", "Owner", "07700 900652", ""},
 		{"brandt", "Maya Collins", "Warehouse supervisor", "07700 900117", "maya@brandtlogistics.example"},
 		{"oakfield", "Helen Marsh", "Bursar", "", "h.marsh@oakfieldtrust.example"},

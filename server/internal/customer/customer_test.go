@@ -134,6 +134,17 @@ func TestSearchFindsOneCustomer(t *testing.T) {
 	}
 }
 
+func TestSearchResultsContinueOnTheNextPage(t *testing.T) {
+	company := newCompany(t)
+	for _, name := range []string{"Harbour Hotel", "Ashby Dental", "Harbour Homes"} {
+		createCustomer(company, apitest.JSON{"name": name})
+	}
+
+	cursor := listCustomers(company, url.Values{"search": {"harbour"}, "limit": {"1"}}).NextCursor.MustGet()
+
+	assert.Equal(t, []string{"Harbour Hotel"}, listNames(company, url.Values{"search": {"harbour"}, "cursor": {cursor}}))
+}
+
 func TestSearchTreatsWildcardsAsText(t *testing.T) {
 	company := newCompany(t)
 	createCustomer(company, apitest.JSON{"name": "100% Roofing"})

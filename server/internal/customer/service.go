@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"unicode/utf8"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -18,18 +19,30 @@ import (
 	"shiftyard/server/internal/search"
 )
 
-const projectForeignKey = "projects_company_id_customer_id_fkey"
+const (
+	projectForeignKey = "projects_company_id_customer_id_fkey"
+	trigramLength     = 3
+)
 
-var orderBySortName = listing.Order[Customer]{
-	Columns:   []string{"sort_name"},
-	GetValues: func(customer Customer) []string { return []string{customer.SortName} },
+// getOrder returns the order by name. For a term that has a trigram, the column is written as an
+// expression without an index. PostgreSQL then sorts the hits of the trigram index; otherwise its
+// cached plan walks every name in order, which is several times slower.
+func getOrder(term *string) listing.Order[Customer] {
+	column := "sort_name"
+	if term != nil && utf8.RuneCountInString(*term) >= trigramLength {
+		column = "sort_name || ''"
+	}
+	return listing.Order[Customer]{
+		Columns:   []string{column},
+		GetValues: func(customer Customer) []string { return []string{customer.SortName} },
+	}
 }
 
 type service struct{ store *database.Store }
 
 func (s service) listCustomers(ctx context.Context, params api.ListCustomersParams) (listing.Page[Customer], error) {
 	query := listing.Query[Customer]{
-		Cursor: params.Cursor, Limit: params.Limit, Since: params.Since, Order: orderBySortName, Scope: selectListColumns,
+		Cursor: params.Cursor, Limit: params.Limit, Since: params.Since, Order: getOrder(params.Search), Scope: selectListColumns,
 	}
 	if params.Stage != nil || params.Search != nil {
 		query.Filter = func(selection *gorm.DB) *gorm.DB {

@@ -40,6 +40,9 @@ func readCustomer(reader *rowReader) (customer.Input, identity) {
 		Address: nullable.NewNullableWithValue(address),
 		Stage:   new(readChoice(reader, "stage", stageChoices)),
 	}}
+	if name == "" && personName == "" {
+		reader.addPreview("name", "the e-mail address or phone number", true)
+	}
 	reader.validate(input.Customer)
 	// A customer has one phone number, so a second one is kept with a contact.
 	hasOwnName := personName != "" && !strings.EqualFold(personName, input.Customer.Name)

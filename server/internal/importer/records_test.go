@@ -104,3 +104,12 @@ func TestSummaryWithoutAWarningSkipsTheImporter(t *testing.T) {
 	assert.Equal(t, 1, company.Server.CountRows("notifications"))
 	assert.Equal(t, 1, company.Server.CountRows("notifications WHERE member_id = ?", company.Admin.MemberID))
 }
+
+func TestEntryWithoutANameIsPreviewedWithItsDefault(t *testing.T) {
+	company := newCompany(t)
+
+	row := importFile(company, "customers?dryRun=true", "Name,E-mail\n,grace@harbour.example\n").Preview[0]
+
+	assert.Equal(t, "grace@harbour.example", row.Name)
+	assert.Contains(t, row.Values, api.ImportPreviewValue{Label: "Name", Text: "the e-mail address or phone number", IsDefault: true})
+}

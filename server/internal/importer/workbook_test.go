@@ -128,3 +128,13 @@ func TestLongSharedStringInManyCellsIsRefused(t *testing.T) {
 
 	assert.Contains(t, refusal.Message, "once unpacked")
 }
+
+func TestWholeNumberStoredWithAPointIsNotText(t *testing.T) {
+	company := newCompany(t)
+	workbook := newWorkbook(t, []any{"Name", "Qty"}, []any{"Cement"}, []any{"Sand", 1.255})
+	require.NoError(t, workbook.SetCellDefault(firstSheet, "B2", "12.0"))
+
+	importFile(company, "materials", encodeWorkbook(t, workbook))
+
+	assert.Equal(t, map[string]string{"Cement": "12", "Sand": "1.255"}, listQuantities(company))
+}

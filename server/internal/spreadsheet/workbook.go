@@ -5,6 +5,7 @@ import (
 	"errors"
 	"math"
 	"regexp"
+	"strconv"
 	"strings"
 
 	"github.com/xuri/excelize/v2"
@@ -14,8 +15,9 @@ const maxWorksheetCount = 20
 
 var (
 	errDamagedWorkbook = newUnreadableError("This isn’t an .xlsx file, or it is damaged. Save it again as .xlsx or as “CSV UTF-8”.")
-	// A workbook stores a number without leading zeros, and without zeros after its last decimal.
-	storedNumberPattern = regexp.MustCompile(`^-?(0|[1-9]\d*)(\.\d*[1-9])?([eE][+-]?\d+)?$`)
+	numberPattern      = regexp.MustCompile(`^-?(0|[1-9]\d*)(\.\d+)?([eE][+-]?\d{1,3})?$`)
+	// Text such as 1.250 ends in a zero that a stored number lacks; Google Sheets writes only 12.0.
+	paddedDecimalsPattern = regexp.MustCompile(`\.\d+0$`)
 )
 
 func readWorkbook(content []byte, scoreHead Scorer) (Sheet, error) {
@@ -93,16 +95,23 @@ func readWorksheet(workbook *excelize.File, name string, maxRowCount int) ([]Row
 	return rows, nil
 }
 
+// combineCells infers the cell types, which excelize's streaming reader does not report.
 func combineCells(texts, values []string) []Cell {
 	cells := toCells(append(texts, make([]string, max(0, len(values)-len(texts)))...))
 	for index, value := range values {
-		if !storedNumberPattern.MatchString(value) {
+		cell := &cells[index]
+		isFormatted := cell.Text != value
+		if !numberPattern.MatchString(value) || !isFormatted && paddedDecimalsPattern.MatchString(value) {
 			continue
 		}
-		cells[index].Number = value
+		number, err := strconv.ParseFloat(value, 64)
+		if err != nil {
+			continue
+		}
+		cell.Number = strconv.FormatFloat(number, 'f', -1, 64)
 		// A format can hide a zero, or shorten a barcode to 4.00638E+12.
-		if cells[index].Text == "" || strings.Contains(cells[index].Text, "E+") {
-			cells[index].Text = value
+		if isFormatted && (cell.Text == "" || strings.Contains(cell.Text, "E+")) {
+			cell.Text = cell.Number
 		}
 	}
 	return cells
