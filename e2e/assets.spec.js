@@ -4,7 +4,7 @@ const listAssets = async (account) => (await callApi(account, 'GET', '/assets'))
 
 test('a manager adds an asset and finds it by its number plate', async ({ openDevice }) => {
   const device = await openDevice(await createAdmin());
-  await device.openFromMore('.?Assets');
+  await device.openFromMore('Assets');
 
   await device.tap('Create first asset');
   await device.fill('Name', 'Tipper truck');
@@ -42,7 +42,7 @@ test('an overdue service is flagged on Home until the asset is marked serviced',
 test('an asset added and edited offline is saved once online', async ({ openDevice }) => {
   const admin = await createAdmin();
   const device = await openDevice(admin);
-  await device.openFromMore('.?Assets');
+  await device.openFromMore('Assets');
   await expect(device.getByText('No assets yet — add one')).toBeVisible();
   await device.setOffline(true);
   await device.tap('Add assets');

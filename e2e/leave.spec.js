@@ -39,7 +39,7 @@ const listRequests = async (account) => (await callApi(account, 'GET', '/leave-r
 
 async function openLeave(openDevice, account, options) {
   const device = await openDevice(account, options);
-  await device.openFromMore('.?Leave');
+  await device.openFromMore('Leave');
   await expect(device.getByText(/of \d+ days left/)).toBeVisible();
   return device;
 }
@@ -53,9 +53,7 @@ test('check 6: a request for 25 days with a balance of 20 is refused', async ({ 
 
   await selectDays(device, today, [monday, friday]);
 
-  await expect(
-    device.getByText(`This needs 25 days, and your balance for ${today.year()} is 20.`),
-  ).toBeVisible();
+  await expect(device.getByText(`This needs 25 days. Your ${today.year()} balance is 20.`)).toBeVisible();
   await expect(device.getByRole('button', 'Send request')).toBeDisabled();
   const values = { type: 'annual', startDate: toDate(monday), endDate: toDate(friday) };
   await expect(callApi(employee, 'POST', '/leave-requests', values)).rejects.toThrow('insufficient_balance');
@@ -88,7 +86,7 @@ test('check 11: switching Leave off hides it, and switching it on shows the old 
   await requestThreeDays(team);
   const employeeDevice = await openLeave(openDevice, team.employee);
   const adminDevice = await openDevice(team.admin);
-  await adminDevice.openFromMore('.?Admin');
+  await adminDevice.openFromMore('Admin');
 
   await adminDevice.tap(/Leave/, 'switch');
   await adminDevice.tap('Switch off');
@@ -101,7 +99,7 @@ test('check 11: switching Leave off hides it, and switching it on shows the old 
 
   await adminDevice.tap(/Leave/, 'switch');
 
-  await employeeDevice.openFromMore('.?Leave');
+  await employeeDevice.openFromMore('Leave');
   await expect(employeeDevice.getByText('Annual · 3 days')).toBeVisible();
 });
 
@@ -116,7 +114,7 @@ test('a request made offline survives a restart and is sent once online', async 
   await device.tap('Send request');
   await expect(device.getByText('To sync')).toBeVisible();
   await device.restart();
-  await device.openFromMore('.?Leave');
+  await device.openFromMore('Leave');
   await expect(device.getByText('Annual · 2.5 days')).toBeVisible();
   expect(await listRequests(employee)).toEqual([]);
 
@@ -165,7 +163,7 @@ test('a new holiday recounts a request', async ({ openDevice }) => {
   const team = await createTeam();
   await requestThreeDays(team);
   const device = await openDevice(team.admin);
-  await device.openFromMore('.?Admin');
+  await device.openFromMore('Admin');
   await device.tap('Company', 'tab');
 
   await device.tap('Add holiday');
@@ -180,7 +178,7 @@ test('a new holiday recounts a request', async ({ openDevice }) => {
 test('an admin gives a part-timer their own allowance', async ({ openDevice }) => {
   const { admin, employee } = await createTeam();
   const device = await openDevice(admin);
-  await device.openFromMore('.?Admin');
+  await device.openFromMore('Admin');
   await device.tap('Members', 'tab');
   await device.tap(/Marcus Reid/);
 

@@ -26,7 +26,7 @@ export function AssetDetailScreen({ navigation, route }) {
       actions={
         canEdit && (
           <IconButton
-            icon="create-outline"
+            icon="pencil"
             label="Edit asset"
             onPress={() => navigation.navigate('AssetForm', { id })}
           />

@@ -59,7 +59,7 @@ export function AssetsScreen({ navigation }) {
       title={canManage ? 'No assets yet — add one' : 'No assets yet'}
       text={
         canManage
-          ? 'Keep your vehicles and equipment here, with their bookings and service dates.'
+          ? 'Track the bookings and service dates of your vehicles and equipment.'
           : 'Vehicles and equipment appear here once a manager adds them.'
       }
       action={canManage && { ...createAction, label: 'Create first asset' }}

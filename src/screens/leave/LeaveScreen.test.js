@@ -24,7 +24,7 @@ describe('my leave', () => {
     const phone = await createLeavePhone();
     await renderApp(phone, 'Leave', { tab: 'approvals' });
 
-    expect(await screen.findByText('No leave yet')).toBeOnTheScreen();
+    expect(await screen.findByText('Decided requests appear here.')).toBeOnTheScreen();
     expect(phone.api.listRequests('GET', '/leave-approvals')).toEqual([]);
   });
 

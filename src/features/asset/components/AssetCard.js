@@ -23,7 +23,7 @@ export const AssetCard = memo(function AssetCard({ asset, bookingCaption, today,
     <SurfaceCard style={styles.card} onPress={() => onPress(asset)}>
       <ListRow
         title={asset.name}
-        subtitle={[asset.tag, bookingCaption].filter(Boolean).join(' · ') || ASSET_KINDS[asset.kind].label}
+        subtitle={bookingCaption ?? ASSET_KINDS[asset.kind].label}
         leading={<AssetTile kind={asset.kind} size={44} />}
         trailing={
           <Stack gap={4} align="flex-end">
@@ -45,6 +45,11 @@ export const AssetCard = memo(function AssetCard({ asset, bookingCaption, today,
         >
           {service.text}
         </AppText>
+        {Boolean(asset.tag) && (
+          <AppText variant="captionSmall" isSecondary numberOfLines={1} style={styles.tag}>
+            {asset.tag}
+          </AppText>
+        )}
         <Chevron />
       </Row>
     </SurfaceCard>
@@ -56,4 +61,5 @@ const styles = StyleSheet.create({
   summary: { paddingHorizontal: 0 },
   service: { minHeight: 38, paddingVertical: 4 },
   text: { flex: 1 },
+  tag: { maxWidth: '30%' },
 });

@@ -7,7 +7,7 @@ import {
   Stack,
   SurfaceCard,
 } from '../../../components';
-import { formatDate } from '../../../lib/dates';
+import { formatShortDate } from '../../../lib/dates';
 import { useToday } from '../../../runtime';
 import { ASSET_KINDS } from '../lib/appearance';
 import { describeService } from '../lib/service';
@@ -20,7 +20,7 @@ function ServiceDate({ label, date, emptyText, today }) {
         {label}
       </AppText>
       <AppText variant="bodyStrong" isSecondary={!date}>
-        {date ? formatDate(date, today) : emptyText}
+        {date ? formatShortDate(date, today) : emptyText}
       </AppText>
     </Stack>
   );

@@ -30,9 +30,9 @@ export function BalanceHero({ balance }) {
             days > 0 && <View key={label} style={{ flex: days, height: '100%', backgroundColor }} />,
         )}
       </Row>
-      <Row wraps style={styles.legend}>
+      <Row wraps gap={4}>
         {segments.map(({ label, days, backgroundColor }) => (
-          <Row key={label} gap={6}>
+          <Row key={label} gap={6} style={styles.legendItem}>
             <View style={[styles.swatch, { backgroundColor }]} />
             <AppText variant="caption" color={colorOnHero}>
               {formatNumber(days)} {label}
@@ -46,6 +46,6 @@ export function BalanceHero({ balance }) {
 
 const styles = StyleSheet.create({
   bar: { height: 10, marginTop: 8, marginBottom: 12, borderRadius: radius.full, overflow: 'hidden' },
-  legend: { columnGap: 16, rowGap: 4 },
+  legendItem: { marginRight: 10 },
   swatch: { width: 10, height: 10, borderRadius: 3 },
 });

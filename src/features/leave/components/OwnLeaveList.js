@@ -79,8 +79,8 @@ export function OwnLeaveList({ ownLeave, onOpen }) {
           <RowGroup>
             <ListRow
               leading={<IconTile icon="sunny" tone="warning" />}
-              title="No leave yet"
-              subtitle="Your requests appear here once they are decided."
+              title="Nothing here yet"
+              subtitle="Decided requests appear here."
             />
           </RowGroup>
         }

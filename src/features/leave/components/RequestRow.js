@@ -1,6 +1,6 @@
 import { memo } from 'react';
 
-import { InitialsAvatar, ListRow, PendingSyncBadge, ToneBadge } from '../../../components';
+import { AppText, InitialsAvatar, ListRow, PendingSyncBadge, ToneBadge } from '../../../components';
 import { getFirstName } from '../../member';
 import { LEAVE_STATUSES, LEAVE_TYPES } from '../lib/appearance';
 import { formatPeriod, formatTypeAndDays } from '../lib/format';
@@ -36,7 +36,14 @@ export const TeamRequestRow = memo(function TeamRequestRow({ request, memberName
   return (
     <ListRow
       title={memberName}
-      subtitle={`${formatPeriod(request, today)}\n${formatTypeAndDays(request)}`}
+      subtitle={
+        <>
+          <AppText variant="caption">{formatPeriod(request, today)}</AppText>
+          <AppText variant="caption" isSecondary>
+            {formatTypeAndDays(request)}
+          </AppText>
+        </>
+      }
       leading={<InitialsAvatar id={request.memberId} name={memberName} />}
       trailing={<StatusBadge request={request} />}
       onPress={() => onPress(request)}

@@ -32,7 +32,7 @@ function findProblem(draft, { days, balances }, requests, today) {
   return (
     exceeded && {
       title: 'Not enough leave',
-      text: `This needs ${formatDays(exceeded.days)}, and your balance for ${exceeded.year} is ${formatNumber(exceeded.remainingDays)}.`,
+      text: `This needs ${formatDays(exceeded.days)}. Your ${exceeded.year} balance is ${formatNumber(exceeded.remainingDays)}.`,
     }
   );
 }
