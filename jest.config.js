@@ -7,10 +7,14 @@ const createProject = (platform) => ({
   testMatch: ['**/*.test.js'],
   resolver: 'react-native-worklets/jest/resolver',
   setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
-  moduleNameMapper: { '^yaml$': '<rootDir>/node_modules/yaml/dist/index.js' },
+  moduleNameMapper: {
+    '^yaml$': '<rootDir>/node_modules/yaml/dist/index.js',
+    // The package's `react-native` entry, which Metro uses. Its CommonJS build has no usable worklets.
+    '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts',
+  },
   // These packages ship ES modules only, so they join the preset's list of those to transform.
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(immer|react-redux|gifted-charts-core|'),
+    pattern.replace('(?!(', '(?!(@gorhom/bottom-sheet|immer|react-redux|gifted-charts-core|'),
   ),
 });
 
