@@ -15,6 +15,7 @@ import (
 	"shiftyard/server/internal/audit"
 	"shiftyard/server/internal/database"
 	"shiftyard/server/internal/edit"
+	"shiftyard/server/internal/listing"
 	"shiftyard/server/internal/optional"
 	"shiftyard/server/internal/search"
 )
@@ -35,8 +36,7 @@ type MaterialInput struct {
 }
 
 // CreateMaterials stores inputs in bulk, with their opening quantities as the actor's movements.
-// It sends no low-stock alert, and leaves the audit row to the caller. A barcode that is in use
-// fails the whole call with a 422.
+// It sends no low-stock alert. A barcode that is in use fails the whole call with a 422.
 func CreateMaterials(tx *gorm.DB, inputs []MaterialInput) error {
 	materials := make([]Material, len(inputs))
 	for index, input := range inputs {
@@ -65,7 +65,7 @@ func createMaterial(tx *gorm.DB, body api.MaterialCreate) (api.Material, error) 
 	if err := insertMaterials(tx, []Material{material}, capAtNow(actor, body.At)); err != nil {
 		return api.Material{}, err
 	}
-	return material.toAPI(actor), audit.Record(tx, audit.ActionCreate, MaterialEntity, material.ID)
+	return material.toAPI(actor), nil
 }
 
 func newMaterial(tx *gorm.DB, clientID *uuid.UUID, input MaterialInput) Material {
@@ -97,9 +97,8 @@ func insertMaterials(tx *gorm.DB, materials []Material, openedAt time.Time) erro
 	if err := tx.CreateInBatches(openings, insertBatchSize).Error; err != nil {
 		return fmt.Errorf("store %d opening movements: %w", len(openings), err)
 	}
-	database.AnnounceChange(tx, MaterialEntity)
 	database.AnnounceChange(tx, MovementEntity)
-	return nil
+	return audit.RecordAll(tx, audit.ActionCreate, MaterialEntity, listing.MapRows(materials, Material.GetID))
 }
 
 func updateMaterial(tx *gorm.DB, id uuid.UUID, body api.MaterialUpdate) (api.Material, error) {
