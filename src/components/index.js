@@ -16,6 +16,7 @@ export { FieldFrame } from './forms/FieldFrame';
 export { FormField } from './forms/FormField';
 export { FormScreen } from './forms/FormScreen';
 export { FormSheet } from './forms/FormSheet';
+export { QuantityStepper } from './forms/QuantityStepper';
 export { RangeCalendar, selectRangeDate } from './forms/RangeCalendar';
 export { SearchField } from './forms/SearchField';
 export { ButtonField, SelectField } from './forms/SelectField';

@@ -28,9 +28,11 @@ export function createChangeSender({ api, queryClient, changeStore, clock, creat
 
   async function handleSuccess(change, record) {
     const { overwroteEdit, ...savedValues } = record || {};
-    const patches = change.patches.map((patch) =>
-      patch.id === savedValues.id ? { ...patch, values: savedValues } : patch,
-    );
+    // An answer can nest a record that it affected under that record's entity name.
+    const patches = change.patches.map((patch) => {
+      const saved = [savedValues, savedValues[patch.entity]].find((values) => values?.id === patch.id);
+      return saved ? { ...patch, values: saved } : patch;
+    });
     patches.forEach((patch) => writePatch(queryClient, patch));
     await changeStore.markSent({ ...change, patches });
     if (overwroteEdit) await addNotice(change, ChangeStatus.Overwrote);

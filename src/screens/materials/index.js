@@ -1,1 +1,48 @@
-export const materialsArea = {};
+import { OfflineStockLoader, ProjectMaterialsSection } from '../../features/inventory';
+import { formatNumber } from '../../lib/numbers';
+import { MANAGER_ROLES } from '../../runtime';
+import { MaterialDetailScreen } from './MaterialDetailScreen';
+import { MaterialFormScreen } from './MaterialFormScreen';
+import { MaterialsScreen } from './MaterialsScreen';
+
+const modules = ['inventory'];
+
+export const materialsArea = {
+  routes: [
+    { name: 'Materials', title: 'Materials & stock', modules, Component: MaterialsScreen },
+    { name: 'MaterialDetail', title: 'Material', modules, Component: MaterialDetailScreen },
+    { name: 'MaterialForm', title: 'Material', modules, roles: MANAGER_ROLES, isModal: true, Component: MaterialFormScreen },
+  ],
+  moreLinks: [
+    {
+      group: 'records',
+      order: 40,
+      label: 'Materials & stock',
+      icon: 'cube',
+      tone: 'teal',
+      route: 'Materials',
+      modules,
+      getBadge: ({ inventory }) =>
+        inventory?.lowStockCount > 0 && { label: `${formatNumber(inventory.lowStockCount)} low`, tone: 'warning' },
+    },
+  ],
+  attentionTiles: [
+    {
+      order: 30,
+      modules,
+      getTile: ({ inventory }) =>
+        inventory && {
+          count: inventory.lowStockCount,
+          icon: 'cube',
+          tone: 'warning',
+          label: 'Low on stock',
+          caption: inventory.lowStockNames.join(', '),
+          open: (navigation) => navigation.navigate('Materials'),
+        },
+    },
+  ],
+  sections: [
+    { slot: 'project', key: 'materialsUsed', order: 20, modules, Component: ProjectMaterialsSection },
+    { slot: 'root', key: 'offlineStock', order: 30, modules, Component: OfflineStockLoader },
+  ],
+};

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { FilterChips, FormField, FormScreen, IconButton, Stack, useSheet } from '../../../components';
+import { getDecimalRules, NAME_RULES, requireValue } from '../../../lib/fieldRules';
+import { parseDecimal } from '../../../lib/numbers';
+import { useSession } from '../../../runtime';
+import { useMaterialChanges } from '../hooks/useMaterialChanges';
+import { UNIT_SUGGESTIONS } from '../lib/labels';
+import { QUANTITY_SCALE, UNIT_COST_SCALE } from '../lib/stock';
+import { BarcodeSheet } from './BarcodeSheet';
+
+const UNIT_OPTIONS = UNIT_SUGGESTIONS.map((unit) => ({ value: unit, label: unit }));
+const UNIT_RULES = requireValue('Enter a unit, such as bags.', { maxLength: { value: 20, message: 'Use at most 20 characters.' } });
+const BARCODE_RULES = { maxLength: { value: 100, message: 'Use at most 100 characters.' } };
+
+function getDefaultValues(material, barcode = '') {
+  if (!material) return { name: '', unit: '', quantity: '', minQuantity: '', unitCost: '', barcode };
+  const { name, unit, minQuantity, unitCost } = material;
+  return { name, unit, minQuantity, unitCost, barcode: material.barcode ?? '' };
+}
+
+/** Edits `material`, or creates one, which starts with `barcode`. */
+export function MaterialForm({ material: currentMaterial, barcode }) {
+  const { company } = useSession();
+  const { createMaterial, updateMaterial } = useMaterialChanges();
+  // An edit is compared with what the user saw, so it never undoes a colleague's change to another field.
+  const [material] = useState(currentMaterial);
+  const form = useForm({ defaultValues: getDefaultValues(material, barcode) });
+  const unit = useWatch({ control: form.control, name: 'unit' });
+  const barcodeSheet = useSheet();
+  const setField = (name, value) => form.setValue(name, value, { shouldDirty: true, shouldValidate: true });
+
+  function handleSubmit(input) {
+    const values = {
+      name: input.name.trim(),
+      unit: input.unit.trim(),
+      minQuantity: parseDecimal(input.minQuantity, QUANTITY_SCALE) ?? '0',
+      unitCost: parseDecimal(input.unitCost, UNIT_COST_SCALE) ?? '0',
+      barcode: input.barcode.trim() || null,
+    };
+    if (material) return updateMaterial(material, values);
+    return createMaterial({ ...values, quantity: parseDecimal(input.quantity, QUANTITY_SCALE) ?? '0' });
+  }
+
+  const getDecimalProps = (scale) => ({ form, kind: 'decimal', placeholder: '0', rules: getDecimalRules(scale) });
+  return (
+    <FormScreen title={material ? 'Edit material' : 'New material'} form={form} onSubmit={handleSubmit}>
+      <FormField form={form} name="name" label="Name" placeholder="Cement 25 kg" rules={requireValue('Enter a name.', NAME_RULES)} />
+      <Stack gap={4}>
+        <FormField form={form} name="unit" label="Unit" placeholder="Type one, or choose below" autoCapitalize="none" rules={UNIT_RULES} />
+        <FilterChips options={UNIT_OPTIONS} value={unit} onChange={(value) => setField('unit', value)} />
+      </Stack>
+      {!material && <FormField {...getDecimalProps(QUANTITY_SCALE)} name="quantity" label="In stock now" />}
+      <FormField
+        {...getDecimalProps(QUANTITY_SCALE)}
+        name="minQuantity"
+        label="Minimum"
+        hint="Managers are notified when stock falls to this."
+      />
+      <FormField
+        {...getDecimalProps(UNIT_COST_SCALE)}
+        name="unitCost"
+        label={`Unit cost (${company.currency})`}
+        hint={material ? 'Past project costs keep the old price.' : 'Employees never see costs.'}
+      />
+      <FormField
+        form={form}
+        name="barcode"
+        label="Barcode"
+        isOptional
+        autoCapitalize="none"
+        autoCorrect={false}
+        rules={BARCODE_RULES}
+        trailing={
+          <IconButton variant="plain" icon="barcode-outline" label="Scan barcode" style={{ marginRight: -10 }} onPress={() => barcodeSheet.open()} />
+        }
+      />
+      <BarcodeSheet {...barcodeSheet.props} onCode={(code) => setField('barcode', code)} />
+    </FormScreen>
+  );
+}

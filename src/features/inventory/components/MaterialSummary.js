@@ -1,0 +1,60 @@
+import { AppText, Icon, PendingSyncBadge, Row, Stack, SurfaceCard, ToneBadge } from '../../../components';
+import { formatMoney, formatNumber } from '../../../lib/numbers';
+import { useSession } from '../../../runtime';
+import { getStockBadge, getUnitLabel } from '../lib/labels';
+import { getStockValue, UNIT_COST_SCALE } from '../lib/stock';
+import { StockBar } from './StockBar';
+import { StockTile } from './StockTile';
+
+export function MaterialSummary({ material }) {
+  const { company } = useSession();
+  const badge = getStockBadge(material) ?? { label: 'In stock', tone: 'success' };
+  return (
+    <>
+      <SurfaceCard>
+        <Stack gap={8}>
+          <Row gap={8} wraps justify="space-between">
+            <AppText variant="title" role="heading" style={{ flexShrink: 1 }}>
+              {material.name}
+            </AppText>
+            <Row gap={8}>
+              {material.isPendingSync && <PendingSyncBadge />}
+              <ToneBadge {...badge} />
+            </Row>
+          </Row>
+          <AppText variant="display" tone={material.lowStock ? badge.tone : undefined}>
+            {formatNumber(material.quantity)}{' '}
+            <AppText variant="heading" weight={500} isSecondary>
+              {getUnitLabel(material.quantity, material.unit)}
+            </AppText>
+          </AppText>
+          <Row>
+            <StockBar material={material} />
+            <AppText variant="caption" isSecondary>
+              min {formatNumber(material.minQuantity)}
+            </AppText>
+          </Row>
+          {Boolean(material.barcode) && (
+            <Row gap={6}>
+              <Icon name="barcode-outline" size={18} tone="neutral" />
+              <AppText variant="caption" isSecondary numberOfLines={1} style={{ flex: 1 }}>
+                {material.barcode}
+              </AppText>
+            </Row>
+          )}
+        </Stack>
+      </SurfaceCard>
+      {material.unitCost !== undefined && (
+        <Row wraps align="stretch">
+          <StockTile
+            icon="pricetag"
+            tone="info"
+            value={formatMoney(material.unitCost, company.currency, { maxDecimals: UNIT_COST_SCALE })}
+            label="Unit cost"
+          />
+          <StockTile icon="wallet" tone="success" value={formatMoney(getStockValue(material), company.currency)} label="Stock value" />
+        </Row>
+      )}
+    </>
+  );
+}

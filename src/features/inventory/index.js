@@ -1,0 +1,14 @@
+export { BarcodeLookup } from './components/BarcodeLookup';
+export { CorrectMovementSheet } from './components/CorrectMovementSheet';
+export { LogMovementSheet } from './components/LogMovementSheet';
+export { LogUsageFlow } from './components/LogUsageFlow';
+export { MaterialForm } from './components/MaterialForm';
+export { MaterialRow } from './components/MaterialRow';
+export { MovementHistory } from './components/MovementHistory';
+export { OfflineStockLoader } from './components/OfflineStockLoader';
+export { ProjectMaterialsSection } from './components/ProjectMaterialsSection';
+export { StockCountSheet } from './components/StockCountSheet';
+export { StockTotals } from './components/StockTotals';
+export { useMaterialChanges } from './hooks/useMaterialChanges';
+export { useMaterial, useMaterials, useMaterialSearch } from './hooks/useMaterials';
+export { useMovements } from './hooks/useMovements';
