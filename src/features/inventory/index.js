@@ -1,4 +1,4 @@
-export { BarcodeLookup } from './components/BarcodeLookup';
+export { BarcodeScanner } from './components/BarcodeScanner';
 export { CorrectMovementSheet } from './components/CorrectMovementSheet';
 export { LogMovementSheet } from './components/LogMovementSheet';
 export { LogUsageFlow } from './components/LogUsageFlow';
@@ -9,6 +9,7 @@ export { OfflineStockLoader } from './components/OfflineStockLoader';
 export { ProjectMaterialsSection } from './components/ProjectMaterialsSection';
 export { StockCountSheet } from './components/StockCountSheet';
 export { StockTotals } from './components/StockTotals';
+export { useBarcodeLookup } from './hooks/useBarcodeLookup';
 export { useMaterialChanges } from './hooks/useMaterialChanges';
 export { useMaterial, useMaterials, useMaterialSearch } from './hooks/useMaterials';
 export { useMovements } from './hooks/useMovements';

@@ -12,7 +12,7 @@ import {
   StateView,
   useSheet,
 } from '../../components';
-import { BarcodeLookup, LogUsageFlow, MaterialRow, StockTotals, useMaterials, useMaterialSearch } from '../../features/inventory';
+import { LogUsageFlow, MaterialRow, StockTotals, useMaterials, useMaterialSearch } from '../../features/inventory';
 import { useSearch } from '../../lib/useSearch';
 import { useSession } from '../../runtime';
 
@@ -23,8 +23,7 @@ export function MaterialsScreen({ navigation }) {
   const results = useMaterialSearch(materials, search.term);
   const addMenu = useSheet();
   const logFlow = useSheet();
-  const barcodeLookup = useSheet();
-  const openForm = (params) => navigation.navigate('MaterialForm', params);
+  const openForm = () => navigation.navigate('MaterialForm');
   const openImport = () => navigation.navigate('Import', { kind: 'materials' });
   const openDetail = useCallback(({ id }) => navigation.navigate('MaterialDetail', { id }), [navigation]);
   const renderMaterial = useCallback((material) => <MaterialRow material={material} onPress={openDetail} />, [openDetail]);
@@ -35,7 +34,7 @@ export function MaterialsScreen({ navigation }) {
       {materials.summary && <StockTotals summary={materials.summary} />}
       <Row gap={8}>
         <SearchField search={search} placeholder="Search materials" style={{ flex: 1 }} />
-        <IconButton icon="barcode-outline" label="Scan barcode" onPress={() => barcodeLookup.open()} />
+        <IconButton icon="barcode-outline" label="Scan barcode" onPress={() => navigation.navigate('MaterialScan')} />
       </Row>
     </>
   );
@@ -44,7 +43,7 @@ export function MaterialsScreen({ navigation }) {
       icon="cube"
       title="No materials yet — add one"
       text="Track what is in stock, what each project uses and what runs low."
-      action={{ label: 'Create first material', icon: 'add', onPress: () => openForm() }}
+      action={{ label: 'Create first material', icon: 'add', onPress: openForm }}
       secondaryAction={{ label: 'Import from a spreadsheet', onPress: openImport }}
     />
   ) : (
@@ -71,12 +70,11 @@ export function MaterialsScreen({ navigation }) {
         {...addMenu.props}
         title="Add materials"
         actions={[
-          { label: 'New material', icon: 'add', onPress: () => openForm() },
+          { label: 'New material', icon: 'add', onPress: openForm },
           { label: 'Import from a spreadsheet', icon: 'document-text', onPress: openImport },
         ]}
       />
       {logFlow.key > 0 && <LogUsageFlow key={logFlow.key} {...logFlow.props} />}
-      <BarcodeLookup {...barcodeLookup.props} onCreateMaterial={(barcode) => openForm({ barcode })} />
     </Screen>
   );
 }

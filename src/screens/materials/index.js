@@ -1,8 +1,10 @@
 import { OfflineStockLoader, ProjectMaterialsSection } from '../../features/inventory';
 import { formatNumber } from '../../lib/numbers';
 import { MANAGER_ROLES } from '../../runtime';
+import { BarcodeCaptureScreen } from './BarcodeCaptureScreen';
 import { MaterialDetailScreen } from './MaterialDetailScreen';
 import { MaterialFormScreen } from './MaterialFormScreen';
+import { MaterialScanScreen } from './MaterialScanScreen';
 import { MaterialsScreen } from './MaterialsScreen';
 
 const modules = ['inventory'];
@@ -12,6 +14,8 @@ export const materialsArea = {
     { name: 'Materials', title: 'Materials & stock', modules, Component: MaterialsScreen },
     { name: 'MaterialDetail', title: 'Material', modules, Component: MaterialDetailScreen },
     { name: 'MaterialForm', title: 'Material', modules, roles: MANAGER_ROLES, isModal: true, Component: MaterialFormScreen },
+    { name: 'MaterialScan', title: 'Scan barcode', modules, isModal: true, Component: MaterialScanScreen },
+    { name: 'BarcodeCapture', title: 'Scan barcode', modules, roles: MANAGER_ROLES, isModal: true, Component: BarcodeCaptureScreen },
   ],
   moreLinks: [
     {

@@ -1,35 +1,38 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { FilterChips, FormField, FormScreen, IconButton, Stack, useSheet } from '../../../components';
-import { getDecimalRules, NAME_RULES, requireValue } from '../../../lib/fieldRules';
+import { FilterChips, FormField, FormScreen, IconButton, Stack } from '../../../components';
+import { getDecimalRules, limitLength, NAME_RULES, requireValue } from '../../../lib/fieldRules';
 import { parseDecimal } from '../../../lib/numbers';
 import { useSession } from '../../../runtime';
 import { useMaterialChanges } from '../hooks/useMaterialChanges';
 import { UNIT_SUGGESTIONS } from '../lib/labels';
 import { QUANTITY_SCALE, UNIT_COST_SCALE } from '../lib/stock';
-import { BarcodeSheet } from './BarcodeSheet';
 
 const UNIT_OPTIONS = UNIT_SUGGESTIONS.map((unit) => ({ value: unit, label: unit }));
-const UNIT_RULES = requireValue('Enter a unit, such as bags.', { maxLength: { value: 20, message: 'Use at most 20 characters.' } });
-const BARCODE_RULES = { maxLength: { value: 100, message: 'Use at most 100 characters.' } };
+const UNIT_RULES = requireValue('Enter a unit, such as bags.', limitLength(20));
+const BARCODE_RULES = limitLength(100);
 
-function getDefaultValues(material, barcode = '') {
-  if (!material) return { name: '', unit: '', quantity: '', minQuantity: '', unitCost: '', barcode };
+function getDefaultValues(material) {
+  if (!material) return { name: '', unit: '', quantity: '', minQuantity: '', unitCost: '', barcode: '' };
   const { name, unit, minQuantity, unitCost } = material;
   return { name, unit, minQuantity, unitCost, barcode: material.barcode ?? '' };
 }
 
-/** Edits `material`, or creates one, which starts with `barcode`. */
-export function MaterialForm({ material: currentMaterial, barcode }) {
+const SET_AS_USER_INPUT = { shouldDirty: true, shouldValidate: true };
+
+/** Edits `material`, or creates one. Each new `scan` object puts its `code` into the barcode field. */
+export function MaterialForm({ material: currentMaterial, scan, onScanPress }) {
   const { company } = useSession();
   const { createMaterial, updateMaterial } = useMaterialChanges();
   // An edit is compared with what the user saw, so it never undoes a colleague's change to another field.
   const [material] = useState(currentMaterial);
-  const form = useForm({ defaultValues: getDefaultValues(material, barcode) });
+  const form = useForm({ defaultValues: getDefaultValues(material) });
   const unit = useWatch({ control: form.control, name: 'unit' });
-  const barcodeSheet = useSheet();
-  const setField = (name, value) => form.setValue(name, value, { shouldDirty: true, shouldValidate: true });
+
+  useEffect(() => {
+    if (scan) form.setValue('barcode', scan.code, SET_AS_USER_INPUT);
+  }, [form, scan]);
 
   function handleSubmit(input) {
     const values = {
@@ -49,7 +52,7 @@ export function MaterialForm({ material: currentMaterial, barcode }) {
       <FormField form={form} name="name" label="Name" placeholder="Cement 25 kg" rules={requireValue('Enter a name.', NAME_RULES)} />
       <Stack gap={4}>
         <FormField form={form} name="unit" label="Unit" placeholder="Type one, or choose below" autoCapitalize="none" rules={UNIT_RULES} />
-        <FilterChips options={UNIT_OPTIONS} value={unit} onChange={(value) => setField('unit', value)} />
+        <FilterChips options={UNIT_OPTIONS} value={unit} onChange={(value) => form.setValue('unit', value, SET_AS_USER_INPUT)} />
       </Stack>
       {!material && <FormField {...getDecimalProps(QUANTITY_SCALE)} name="quantity" label="In stock now" />}
       <FormField
@@ -73,10 +76,9 @@ export function MaterialForm({ material: currentMaterial, barcode }) {
         autoCorrect={false}
         rules={BARCODE_RULES}
         trailing={
-          <IconButton variant="plain" icon="barcode-outline" label="Scan barcode" style={{ marginRight: -10 }} onPress={() => barcodeSheet.open()} />
+          <IconButton variant="plain" icon="barcode-outline" label="Scan barcode" style={{ marginRight: -10 }} onPress={onScanPress} />
         }
       />
-      <BarcodeSheet {...barcodeSheet.props} onCode={(code) => setField('barcode', code)} />
     </FormScreen>
   );
 }

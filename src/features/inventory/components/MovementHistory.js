@@ -4,18 +4,17 @@ import { IconTile, ListRow, RecordList, RowGroup, Section } from '../../../compo
 import { useIsOnline } from '../../../offline';
 import { useSession, useToday } from '../../../runtime';
 import { useMemberNames } from '../../member';
-import { useProjects } from '../../project';
+import { useProjectsById } from '../../project';
 import { MaterialSummary } from './MaterialSummary';
 import { MovementRow } from './MovementRow';
 
 /** The material's summary above its `movements`, a `useMovements` result. */
 export function MovementHistory({ material, movements, onCorrect }) {
-  const { member, canManage, hasModule } = useSession();
+  const { member, canManage } = useSession();
   const today = useToday();
   const isOnline = useIsOnline();
   const getMemberName = useMemberNames();
-  const { items: projects } = useProjects();
-  const shownProjects = hasModule('projects') ? projects : undefined;
+  const projectsById = useProjectsById();
   const lastIndex = movements.items?.length - 1;
   const { unit } = material;
 
@@ -28,7 +27,7 @@ export function MovementHistory({ material, movements, onCorrect }) {
           movement={movement}
           unit={unit}
           memberName={getMemberName(movement.memberId)}
-          projectName={shownProjects?.find((project) => project.id === movement.projectId)?.name}
+          projectName={projectsById.get(movement.projectId)?.name}
           today={today}
           isFirst={index === 0}
           isLast={index === lastIndex}
@@ -36,7 +35,7 @@ export function MovementHistory({ material, movements, onCorrect }) {
         />
       );
     },
-    [canManage, getMemberName, lastIndex, member.id, onCorrect, shownProjects, today, unit],
+    [canManage, getMemberName, lastIndex, member.id, onCorrect, projectsById, today, unit],
   );
 
   const isUnavailable = !movements.items && !isOnline;
