@@ -18,7 +18,8 @@ async function createCompany() {
     employee,
     materialId: id,
     getQuantity: async () => (await callApi(admin, 'GET', `/materials/${id}`)).quantity,
-    listUsage: async () => (await callApi(admin, 'GET', '/stock-movements')).items.filter(({ kind }) => kind === 'used'),
+    listUsage: async () =>
+      (await callApi(admin, 'GET', '/stock-movements')).items.filter(({ kind }) => kind === 'used'),
   };
 }
 
@@ -80,14 +81,20 @@ test('usage whose response is lost is booked once', async ({ openDevice }) => {
   expect(await company.listUsage()).toHaveLength(1);
 });
 
-test('offline usage of stock that a colleague has taken is refused with what is left', async ({ openDevice }) => {
+test('offline usage of stock that a colleague has taken is refused with what is left', async ({
+  openDevice,
+}) => {
   const company = await createCompany();
   const phone = await openDevice(company.employee);
   await phone.openFromMore('Materials & stock');
   await expect(phone.getByText('Cement')).toBeVisible();
   await phone.setOffline(true);
   await logCement(phone, '6');
-  await callApi(company.admin, 'POST', '/stock-movements', { materialId: company.materialId, kind: 'out', qty: '8' });
+  await callApi(company.admin, 'POST', '/stock-movements', {
+    materialId: company.materialId,
+    kind: 'out',
+    qty: '8',
+  });
 
   await phone.setOffline(false);
 

@@ -19,7 +19,9 @@ export const formatNumber = (value) => quantityFormat.format(Number(value));
 
 /** "£27.83", or "£28" with `isRounded`. `maxDecimals` keeps the digits of a small price: "£0.035". */
 export function formatMoney(value, currency, { isRounded = false, maxDecimals } = {}) {
-  const digits = isRounded ? { minimumFractionDigits: 0, maximumFractionDigits: 0 } : maxDecimals && { maximumFractionDigits: maxDecimals };
+  const digits = isRounded
+    ? { minimumFractionDigits: 0, maximumFractionDigits: 0 }
+    : maxDecimals && { maximumFractionDigits: maxDecimals };
   return new Intl.NumberFormat(LOCALE, { style: 'currency', currency, ...digits }).format(Number(value));
 }
 

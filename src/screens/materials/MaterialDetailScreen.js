@@ -46,18 +46,27 @@ export function MaterialDetailScreen({ navigation, route }) {
   return (
     <Screen
       title="Material"
-      actions={canManage && material && <IconButton icon="ellipsis-horizontal" label="More actions" onPress={() => menu.open()} />}
+      actions={
+        canManage &&
+        material && <IconButton icon="ellipsis-horizontal" label="More actions" onPress={() => menu.open()} />
+      }
       query={hasHistoryFailed ? movements : query}
       subject={hasHistoryFailed ? 'the history' : 'this material'}
-      footer={material && <ActionButton icon="create-outline" label="Log usage" onPress={() => logSheet.open()} />}
+      footer={
+        material && <ActionButton icon="create-outline" label="Log usage" onPress={() => logSheet.open()} />
+      }
     >
       <QueryContent query={query}>
         {() => (
           <>
             <MovementHistory material={material} movements={movements} onCorrect={correctionSheet.open} />
             <MenuSheet {...menu.props} title={material.name} actions={listMenuActions()} />
-            {logSheet.key > 0 && <LogMovementSheet key={`log-${logSheet.key}`} {...logSheet.props} material={material} />}
-            {countSheet.key > 0 && <StockCountSheet key={`count-${countSheet.key}`} {...countSheet.props} material={material} />}
+            {logSheet.key > 0 && (
+              <LogMovementSheet key={`log-${logSheet.key}`} {...logSheet.props} material={material} />
+            )}
+            {countSheet.key > 0 && (
+              <StockCountSheet key={`count-${countSheet.key}`} {...countSheet.props} material={material} />
+            )}
             {correctionSheet.value && (
               <CorrectMovementSheet
                 key={`correction-${correctionSheet.key}`}

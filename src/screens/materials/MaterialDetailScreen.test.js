@@ -5,7 +5,8 @@ import { buildRecord, NO_RESPONSE, refuse, renderApp, setOnline } from '../../..
 
 const cement = buildMaterial();
 
-const buildMovement = (values) => buildRecord('StockMovement', { materialId: cement.id, kind: 'out', qty: '4', ...values });
+const buildMovement = (values) =>
+  buildRecord('StockMovement', { materialId: cement.id, kind: 'out', qty: '4', ...values });
 
 const listBodies = (phone, method, url) => phone.api.listRequests(method, url).map((request) => request.body);
 
@@ -31,9 +32,13 @@ describe('logging', () => {
   test('the project of the current shift is suggested', async () => {
     const phone = await createStockPhone([cement]);
     const oakfield = buildRecord('Project', { name: 'Oakfield', status: 'active' });
-    const [start, end] = [-1, 1].map((hourCount) => new Date(Date.now() + hourCount * 3_600_000).toISOString());
+    const [start, end] = [-1, 1].map((hourCount) =>
+      new Date(Date.now() + hourCount * 3_600_000).toISOString(),
+    );
     phone.api.seed('/projects', [phone.project, oakfield]);
-    phone.api.on('GET /home', { schedule: { shifts: [buildRecord('HomeScheduleShift', { start, end, projectId: oakfield.id })] } });
+    phone.api.on('GET /home', {
+      schedule: { shifts: [buildRecord('HomeScheduleShift', { start, end, projectId: oakfield.id })] },
+    });
 
     await openLogSheet(phone, '1');
 
@@ -73,13 +78,18 @@ describe('logging', () => {
 
     fireEvent.press(screen.getByLabelText('One more'));
 
-    expect(await screen.findByText('That is under the minimum of 5, so managers will be notified.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('That is under the minimum of 5, so managers will be notified.'),
+    ).toBeOnTheScreen();
   });
 
   test('a refusal keeps the input and shows what is left', async () => {
     const phone = await createStockPhone([cement]);
     const message = 'Not enough Cement: only 4 bags left.';
-    phone.api.on('POST /stock-movements', refuse(422, 'insufficient_stock', message, { fields: { qty: message } }));
+    phone.api.on(
+      'POST /stock-movements',
+      refuse(422, 'insufficient_stock', message, { fields: { qty: message } }),
+    );
     await openLogSheet(phone, '6');
 
     fireEvent.press(screen.getByLabelText('Log 6 bags'));
@@ -120,7 +130,9 @@ describe('logging', () => {
 
     fireEvent.press(await screen.findByText('Undo'));
 
-    await waitFor(() => expect(listBodies(phone, 'PATCH')).toMatchObject([{ qty: '0', previousValues: { qty: '3' } }]));
+    await waitFor(() =>
+      expect(listBodies(phone, 'PATCH')).toMatchObject([{ qty: '0', previousValues: { qty: '3' } }]),
+    );
   });
 });
 
@@ -136,7 +148,10 @@ describe('history', () => {
 
   test('an employee can open only their own movement', async () => {
     const phone = await createStockPhone([cement]);
-    phone.api.seed('/stock-movements', [buildMovement({ memberId: phone.member.id }), buildMovement({ kind: 'in' })]);
+    phone.api.seed('/stock-movements', [
+      buildMovement({ memberId: phone.member.id }),
+      buildMovement({ kind: 'in' }),
+    ]);
 
     await renderApp(phone, 'MaterialDetail', { id: cement.id });
 
@@ -167,5 +182,7 @@ test('a stock count shows the difference and sends the counted quantity', async 
   fireEvent.press(screen.getByLabelText('Save count'));
 
   await screen.findByText('Counted 7 bags');
-  expect(listBodies(phone, 'POST', '/stock-counts')).toMatchObject([{ materialId: cement.id, countedQuantity: '7' }]);
+  expect(listBodies(phone, 'POST', '/stock-counts')).toMatchObject([
+    { materialId: cement.id, countedQuantity: '7' },
+  ]);
 });

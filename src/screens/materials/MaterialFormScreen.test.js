@@ -11,7 +11,9 @@ async function openForm(material) {
 }
 
 function saveFields(textsByLabel) {
-  Object.entries(textsByLabel).forEach(([label, text]) => fireEvent.changeText(screen.getByLabelText(label), text));
+  Object.entries(textsByLabel).forEach(([label, text]) =>
+    fireEvent.changeText(screen.getByLabelText(label), text),
+  );
   fireEvent.press(screen.getByLabelText('Save'));
 }
 
@@ -21,7 +23,9 @@ test('decimal commas are saved as decimal points', async () => {
   saveFields({ Name: 'Sand', Unit: 't', 'In stock now': '2,5', 'Unit cost (EUR)': '27,83' });
 
   await waitFor(() =>
-    expect(phone.api.listRequests('POST', '/materials')).toMatchObject([{ body: { quantity: '2.5', unitCost: '27.83', minQuantity: '0' } }]),
+    expect(phone.api.listRequests('POST', '/materials')).toMatchObject([
+      { body: { quantity: '2.5', unitCost: '27.83', minQuantity: '0' } },
+    ]),
   );
 });
 

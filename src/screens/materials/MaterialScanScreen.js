@@ -59,8 +59,14 @@ export function MaterialScanScreen({ navigation }) {
         hasError={unknownSheet.isVisible}
         onCode={(code) => handleCode(code).catch(showErrorToast)}
       />
-      {logSheet.value && <LogMovementSheet isVisible={logSheet.isVisible} onClose={closeLogSheet} material={logSheet.value} />}
-      <UnknownBarcodeSheet {...unknownSheet.props} code={unknownSheet.value} onCreateMaterial={createMaterial} />
+      {logSheet.value && (
+        <LogMovementSheet isVisible={logSheet.isVisible} onClose={closeLogSheet} material={logSheet.value} />
+      )}
+      <UnknownBarcodeSheet
+        {...unknownSheet.props}
+        code={unknownSheet.value}
+        onCreateMaterial={createMaterial}
+      />
     </>
   );
 }

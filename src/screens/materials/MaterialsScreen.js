@@ -12,7 +12,13 @@ import {
   StateView,
   useSheet,
 } from '../../components';
-import { LogUsageFlow, MaterialRow, StockTotals, useMaterials, useMaterialSearch } from '../../features/inventory';
+import {
+  LogUsageFlow,
+  MaterialRow,
+  StockTotals,
+  useMaterials,
+  useMaterialSearch,
+} from '../../features/inventory';
 import { useSearch } from '../../lib/useSearch';
 import { useSession } from '../../runtime';
 
@@ -26,7 +32,10 @@ export function MaterialsScreen({ navigation }) {
   const openForm = () => navigation.navigate('MaterialForm');
   const openImport = () => navigation.navigate('Import', { kind: 'materials' });
   const openDetail = useCallback(({ id }) => navigation.navigate('MaterialDetail', { id }), [navigation]);
-  const renderMaterial = useCallback((material) => <MaterialRow material={material} onPress={openDetail} />, [openDetail]);
+  const renderMaterial = useCallback(
+    (material) => <MaterialRow material={material} onPress={openDetail} />,
+    [openDetail],
+  );
 
   const hasMaterials = materials.items?.length > 0;
   const header = hasMaterials && (
@@ -34,7 +43,11 @@ export function MaterialsScreen({ navigation }) {
       {materials.summary && <StockTotals summary={materials.summary} />}
       <Row gap={8}>
         <SearchField search={search} placeholder="Search materials" style={{ flex: 1 }} />
-        <IconButton icon="barcode-outline" label="Scan barcode" onPress={() => navigation.navigate('MaterialScan')} />
+        <IconButton
+          icon="barcode-outline"
+          label="Scan barcode"
+          onPress={() => navigation.navigate('MaterialScan')}
+        />
       </Row>
     </>
   );
@@ -47,7 +60,11 @@ export function MaterialsScreen({ navigation }) {
       secondaryAction={{ label: 'Import from a spreadsheet', onPress: openImport }}
     />
   ) : (
-    <StateView icon="cube" title="No materials yet" text="Once a manager adds materials, you can log what you use." />
+    <StateView
+      icon="cube"
+      title="No materials yet"
+      text="Once a manager adds materials, you can log what you use."
+    />
   );
 
   return (
@@ -56,7 +73,11 @@ export function MaterialsScreen({ navigation }) {
       actions={canManage && <IconButton icon="add" label="Add materials" onPress={() => addMenu.open()} />}
       query={results}
       subject="materials"
-      footer={hasMaterials && <ActionButton icon="create-outline" label="Log usage" onPress={() => logFlow.open()} />}
+      footer={
+        hasMaterials && (
+          <ActionButton icon="create-outline" label="Log usage" onPress={() => logFlow.open()} />
+        )
+      }
     >
       <RecordList
         list={results}

@@ -48,7 +48,9 @@ test('search ignores accents, also offline', async () => {
 test('a catalogue that is not loaded whole is searched on the server', async () => {
   const phone = await createStockPhone([]);
   phone.api.on('GET /stock-summary', { materialCount: 50_000 });
-  phone.api.on('GET /materials', ({ params }) => (params.search ? { items: [rebar] } : { items: [cement], nextCursor: 'next' }));
+  phone.api.on('GET /materials', ({ params }) =>
+    params.search ? { items: [rebar] } : { items: [cement], nextCursor: 'next' },
+  );
   await renderApp(phone, 'Materials');
 
   fireEvent.changeText(await screen.findByLabelText('Search materials'), 'rebar');

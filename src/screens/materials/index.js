@@ -13,9 +13,23 @@ export const materialsArea = {
   routes: [
     { name: 'Materials', title: 'Materials & stock', modules, Component: MaterialsScreen },
     { name: 'MaterialDetail', title: 'Material', modules, Component: MaterialDetailScreen },
-    { name: 'MaterialForm', title: 'Material', modules, roles: MANAGER_ROLES, isModal: true, Component: MaterialFormScreen },
+    {
+      name: 'MaterialForm',
+      title: 'Material',
+      modules,
+      roles: MANAGER_ROLES,
+      isModal: true,
+      Component: MaterialFormScreen,
+    },
     { name: 'MaterialScan', title: 'Scan barcode', modules, isModal: true, Component: MaterialScanScreen },
-    { name: 'BarcodeCapture', title: 'Scan barcode', modules, roles: MANAGER_ROLES, isModal: true, Component: BarcodeCaptureScreen },
+    {
+      name: 'BarcodeCapture',
+      title: 'Scan barcode',
+      modules,
+      roles: MANAGER_ROLES,
+      isModal: true,
+      Component: BarcodeCaptureScreen,
+    },
   ],
   moreLinks: [
     {
@@ -27,7 +41,10 @@ export const materialsArea = {
       route: 'Materials',
       modules,
       getBadge: ({ inventory }) =>
-        inventory?.lowStockCount > 0 && { label: `${formatNumber(inventory.lowStockCount)} low`, tone: 'warning' },
+        inventory?.lowStockCount > 0 && {
+          label: `${formatNumber(inventory.lowStockCount)} low`,
+          tone: 'warning',
+        },
     },
   ],
   attentionTiles: [

@@ -18,7 +18,15 @@ export function NotificationsScreen() {
   return (
     <Screen
       title="Notifications"
-      actions={canMarkAllRead && <IconButton icon="checkmark-done" label="Mark all as read" onPress={() => markAllRead(inbox.items)} />}
+      actions={
+        canMarkAllRead && (
+          <IconButton
+            icon="checkmark-done"
+            label="Mark all as read"
+            onPress={() => markAllRead(inbox.items)}
+          />
+        )
+      }
       query={inbox}
       subject="notifications"
     >
@@ -27,7 +35,11 @@ export function NotificationsScreen() {
         items={inbox.days}
         renderItem={renderDay}
         empty={
-          <StateView icon="notifications" title="No notifications yet" text="When something needs your attention, it shows up here." />
+          <StateView
+            icon="notifications"
+            title="No notifications yet"
+            text="When something needs your attention, it shows up here."
+          />
         }
       />
     </Screen>

@@ -34,7 +34,10 @@ test('the bell on Home shows the unread count and opens the inbox', async () => 
 
 test('notifications are grouped by the day of the company', async () => {
   const createdAts = ['2024-03-04T22:30:00Z', '2024-03-04T23:30:00Z'];
-  await renderApp(await createPhoneWithInbox(createdAts.map((createdAt) => buildNotification({ createdAt }))), 'Notifications');
+  await renderApp(
+    await createPhoneWithInbox(createdAts.map((createdAt) => buildNotification({ createdAt }))),
+    'Notifications',
+  );
 
   expect(await screen.findByText('Tue 5 Mar 2024')).toBeOnTheScreen();
   expect(screen.getByText('Mon 4 Mar 2024')).toBeOnTheScreen();
@@ -48,12 +51,17 @@ test('a tap opens the record and marks the notification as read', async () => {
   fireEvent.press(await screen.findByText('Low stock: Cement'));
 
   expect(await screen.findByText('History')).toBeOnTheScreen();
-  await waitFor(() => expect(phone.api.listRequests('POST', `/notifications/${notification.id}/read`)).toHaveLength(1));
+  await waitFor(() =>
+    expect(phone.api.listRequests('POST', `/notifications/${notification.id}/read`)).toHaveLength(1),
+  );
 });
 
 test('a notification about an import opens the list', async () => {
   const entityId = '00000000-0000-0000-0000-000000000000';
-  await renderApp(await createPhoneWithInbox([buildNotification({ title: 'Import finished', entityId })]), 'Notifications');
+  await renderApp(
+    await createPhoneWithInbox([buildNotification({ title: 'Import finished', entityId })]),
+    'Notifications',
+  );
 
   fireEvent.press(await screen.findByText('Import finished'));
 
@@ -72,7 +80,9 @@ test('marking all as read offline covers only what the member has seen', async (
   await setOnline(phone, true);
 
   await waitFor(() =>
-    expect(phone.api.listRequests('POST', '/notifications/read-all')).toMatchObject([{ body: { until: notification.createdAt } }]),
+    expect(phone.api.listRequests('POST', '/notifications/read-all')).toMatchObject([
+      { body: { until: notification.createdAt } },
+    ]),
   );
 });
 

@@ -11,7 +11,9 @@ export function CorrectMovementSheet({ material: initialMaterial, movement, ...s
   const { timeZone } = useSession();
   const today = useToday();
   const { correctMovement } = useStockChanges();
-  const form = useForm({ defaultValues: { kind: movement.kind, qty: movement.qty, projectId: movement.projectId } });
+  const form = useForm({
+    defaultValues: { kind: movement.kind, qty: movement.qty, projectId: movement.projectId },
+  });
   const material = useSheetMaterial(initialMaterial, form, sheetProps.isVisible);
 
   async function handleSubmit(values) {

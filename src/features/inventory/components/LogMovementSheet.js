@@ -18,7 +18,11 @@ export function LogMovementSheet({ material: initialMaterial, projectId, ...shee
   const { suggestedProjectId, rememberProject } = useProjectSuggestion();
   const defaultProjectId = hasModule('projects') ? (projectId ?? suggestedProjectId) : null;
   const form = useForm({
-    defaultValues: { kind: Number(initialMaterial.quantity) > 0 ? 'used' : 'in', qty: '1', projectId: defaultProjectId },
+    defaultValues: {
+      kind: Number(initialMaterial.quantity) > 0 ? 'used' : 'in',
+      qty: '1',
+      projectId: defaultProjectId,
+    },
   });
   const material = useSheetMaterial(initialMaterial, form, sheetProps.isVisible);
 

@@ -31,7 +31,12 @@ export function LogUsageFlow({ projectId, ...pickerProps }) {
         onChange={(_, { material }) => logSheet.open(material)}
       />
       {logSheet.value && (
-        <LogMovementSheet key={logSheet.key} {...logSheet.props} material={logSheet.value} projectId={projectId} />
+        <LogMovementSheet
+          key={logSheet.key}
+          {...logSheet.props}
+          material={logSheet.value}
+          projectId={projectId}
+        />
       )}
     </>
   );

@@ -46,13 +46,35 @@ export function MaterialForm({ material: currentMaterial, scan, onScanPress }) {
     return createMaterial({ ...values, quantity: parseDecimal(input.quantity, QUANTITY_SCALE) ?? '0' });
   }
 
-  const getDecimalProps = (scale) => ({ form, kind: 'decimal', placeholder: '0', rules: getDecimalRules(scale) });
+  const getDecimalProps = (scale) => ({
+    form,
+    kind: 'decimal',
+    placeholder: '0',
+    rules: getDecimalRules(scale),
+  });
   return (
     <FormScreen title={material ? 'Edit material' : 'New material'} form={form} onSubmit={handleSubmit}>
-      <FormField form={form} name="name" label="Name" placeholder="Cement 25 kg" rules={requireValue('Enter a name.', NAME_RULES)} />
+      <FormField
+        form={form}
+        name="name"
+        label="Name"
+        placeholder="Cement 25 kg"
+        rules={requireValue('Enter a name.', NAME_RULES)}
+      />
       <Stack gap={4}>
-        <FormField form={form} name="unit" label="Unit" placeholder="Type one, or choose below" autoCapitalize="none" rules={UNIT_RULES} />
-        <FilterChips options={UNIT_OPTIONS} value={unit} onChange={(value) => form.setValue('unit', value, SET_AS_USER_INPUT)} />
+        <FormField
+          form={form}
+          name="unit"
+          label="Unit"
+          placeholder="Type one, or choose below"
+          autoCapitalize="none"
+          rules={UNIT_RULES}
+        />
+        <FilterChips
+          options={UNIT_OPTIONS}
+          value={unit}
+          onChange={(value) => form.setValue('unit', value, SET_AS_USER_INPUT)}
+        />
       </Stack>
       {!material && <FormField {...getDecimalProps(QUANTITY_SCALE)} name="quantity" label="In stock now" />}
       <FormField
@@ -76,7 +98,13 @@ export function MaterialForm({ material: currentMaterial, scan, onScanPress }) {
         autoCorrect={false}
         rules={BARCODE_RULES}
         trailing={
-          <IconButton variant="plain" icon="barcode-outline" label="Scan barcode" style={{ marginRight: -10 }} onPress={onScanPress} />
+          <IconButton
+            variant="plain"
+            icon="barcode-outline"
+            label="Scan barcode"
+            style={{ marginRight: -10 }}
+            onPress={onScanPress}
+          />
         }
       />
     </FormScreen>

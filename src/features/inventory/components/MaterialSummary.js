@@ -52,7 +52,12 @@ export function MaterialSummary({ material }) {
             value={formatMoney(material.unitCost, company.currency, { maxDecimals: UNIT_COST_SCALE })}
             label="Unit cost"
           />
-          <StockTile icon="wallet" tone="success" value={formatMoney(getStockValue(material), company.currency)} label="Stock value" />
+          <StockTile
+            icon="wallet"
+            tone="success"
+            value={formatMoney(getStockValue(material), company.currency)}
+            label="Stock value"
+          />
         </Row>
       )}
     </>

@@ -38,7 +38,9 @@ export function MovementFormSheet({ form, material, corrected, getSubmitLabel, o
       isSubmitDisabled={outcome.tone === 'danger' || (!corrected && qty === '0')}
       {...sheetProps}
     >
-      {corrected?.source !== 'opening' && <FormField form={form} name="kind" as={SegmentedControl} options={KIND_OPTIONS} />}
+      {corrected?.source !== 'opening' && (
+        <FormField form={form} name="kind" as={SegmentedControl} options={KIND_OPTIONS} />
+      )}
       <FormField
         form={form}
         name="qty"

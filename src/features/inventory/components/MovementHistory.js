@@ -58,7 +58,10 @@ export function MovementHistory({ material, movements, onCorrect }) {
       }
       empty={
         <RowGroup>
-          <ListRow leading={<IconTile icon={isUnavailable ? 'cloud-offline' : 'swap-vertical'} />} {...emptyText} />
+          <ListRow
+            leading={<IconTile icon={isUnavailable ? 'cloud-offline' : 'swap-vertical'} />}
+            {...emptyText}
+          />
         </RowGroup>
       }
     />

@@ -26,7 +26,11 @@ export const MovementRow = memo(function MovementRow({
 }) {
   const { timeZone } = useSession();
   const { label, icon, tone } = getMovementAppearance(movement);
-  const origin = [memberName, formatMoment(movement.at, timeZone, today), movement.isPendingSync && 'To sync'];
+  const origin = [
+    memberName,
+    formatMoment(movement.at, timeZone, today),
+    movement.isPendingSync && 'To sync',
+  ];
   const lines = [origin.filter(Boolean).join(' · '), describeDetail(movement, unit)];
   const isIncrease = movement.kind === 'in' && Number(movement.qty) > 0;
   return (
@@ -37,7 +41,12 @@ export const MovementRow = memo(function MovementRow({
       text={lines.filter(Boolean).join('\n')}
       trailing={
         <Row gap={6}>
-          <AppText variant="bodyStrong" weight={700} tone={isIncrease ? 'success' : undefined} style={styles.change}>
+          <AppText
+            variant="bodyStrong"
+            weight={700}
+            tone={isIncrease ? 'success' : undefined}
+            style={styles.change}
+          >
             {formatChange(movement)}
           </AppText>
           {onCorrect && <Icon name="create-outline" size={18} tone="neutral" />}

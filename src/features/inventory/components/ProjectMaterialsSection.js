@@ -32,7 +32,11 @@ function UsageRows({ rows }) {
   return (
     <RowGroup>
       {rows.length === 0 && (
-        <ListRow leading={<IconTile icon="cube" />} title="Nothing used yet" subtitle="Logged usage adds up here." />
+        <ListRow
+          leading={<IconTile icon="cube" />}
+          title="Nothing used yet"
+          subtitle="Logged usage adds up here."
+        />
       )}
       {shownRows.map(({ materialId, name, unit, qty, cost }) => (
         <ListRow
@@ -46,7 +50,13 @@ function UsageRows({ rows }) {
         />
       ))}
       {shownRows.length < rows.length && (
-        <ActionButton variant="text" tone="primary" isCompact label={`Show all ${rows.length}`} onPress={() => setIsExpanded(true)} />
+        <ActionButton
+          variant="text"
+          tone="primary"
+          isCompact
+          label={`Show all ${rows.length}`}
+          onPress={() => setIsExpanded(true)}
+        />
       )}
     </RowGroup>
   );
@@ -64,7 +74,11 @@ export function ProjectMaterialsSection({ project }) {
       <Stack gap={8}>
         <QueryBanner query={usage} subject="materials used" />
         {!isOnline && waitingCount > 0 && (
-          <InlineBanner tone="neutral" icon="cloud-upload" title={`${formatCount(waitingCount, 'entry', 'entries')} to sync`} />
+          <InlineBanner
+            tone="neutral"
+            icon="cloud-upload"
+            title={`${formatCount(waitingCount, 'entry', 'entries')} to sync`}
+          />
         )}
         {usage.data && <UsageRows rows={usage.data.rows} />}
         {!usage.data && !usage.error && isOnline && <LoadingPlaceholder shape="rows" count={1} />}

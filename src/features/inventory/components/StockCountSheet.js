@@ -24,7 +24,10 @@ export function StockCountSheet({ material: initialMaterial, ...sheetProps }) {
   const { countStock } = useStockChanges();
   const form = useForm({ defaultValues: { countedQuantity: initialMaterial.quantity } });
   const material = useSheetMaterial(initialMaterial, form, sheetProps.isVisible);
-  const countedQuantity = parseDecimal(useWatch({ control: form.control, name: 'countedQuantity' }), QUANTITY_SCALE);
+  const countedQuantity = parseDecimal(
+    useWatch({ control: form.control, name: 'countedQuantity' }),
+    QUANTITY_SCALE,
+  );
 
   async function handleSubmit() {
     await countStock(material, countedQuantity);

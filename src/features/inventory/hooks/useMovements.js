@@ -8,5 +8,10 @@ const compareNewestFirst = (first, second) =>
   Date.parse(second.at) - Date.parse(first.at) || compareText(second.id, first.id);
 
 export function useMovements(materialId) {
-  return useRecordList({ ...MOVEMENTS, params: { materialId }, matches: matchesMovement, compare: compareNewestFirst });
+  return useRecordList({
+    ...MOVEMENTS,
+    params: { materialId },
+    matches: matchesMovement,
+    compare: compareNewestFirst,
+  });
 }

@@ -21,7 +21,9 @@ export function useProjectSuggestion() {
     ({ start, end, projectId }) => projectId && Date.parse(start) <= now && now < Date.parse(end),
   );
   const activeProjects = projects.filter((project) => project.status === 'active');
-  const lastProject = activeProjects.find((project) => project.id === queryClient.getQueryData(LAST_PROJECT_KEY));
+  const lastProject = activeProjects.find(
+    (project) => project.id === queryClient.getQueryData(LAST_PROJECT_KEY),
+  );
   const onlyProject = activeProjects.length === 1 ? activeProjects[0] : undefined;
 
   return {

@@ -27,7 +27,8 @@ export function useStockChanges() {
       patches: [createMaterialPatch(material, stock)],
       label: `${MOVEMENT_KINDS[values.kind].label}: ${formatQuantity(values.qty, material.unit)} of ${material.name}`,
     });
-    const cancelMovement = () => correctMovement({ ...material, ...stock }, { id, ...movement, ...preview }, { qty: '0' });
+    const cancelMovement = () =>
+      correctMovement({ ...material, ...stock }, { id, ...movement, ...preview }, { qty: '0' });
     return { isSent, cancelMovement };
   }
 

@@ -1,7 +1,19 @@
 import { formatNumber } from '../../../lib/numbers';
 import { getChange } from './stock';
 
-export const UNIT_SUGGESTIONS = ['pcs', 'bags', 'sheets', 'rolls', 'boxes', 'kg', 't', 'm', 'm²', 'm³', 'litres'];
+export const UNIT_SUGGESTIONS = [
+  'pcs',
+  'bags',
+  'sheets',
+  'rolls',
+  'boxes',
+  'kg',
+  't',
+  'm',
+  'm²',
+  'm³',
+  'litres',
+];
 
 const SINGULAR_UNITS = new Map(
   Object.entries({

@@ -16,6 +16,8 @@ export function describeOutcome(material, change) {
   const minimum = `the minimum of ${formatNumber(material.minQuantity)}`;
   if (!lowStock) return { tone: 'neutral', icon: 'cube', title, text: `That is above ${minimum}.` };
   const position = Number(quantity) === Number(material.minQuantity) ? minimum : `under ${minimum}`;
-  const text = material.lowStock ? `That is still ${position}.` : `That is ${position}, so managers will be notified.`;
+  const text = material.lowStock
+    ? `That is still ${position}.`
+    : `That is ${position}, so managers will be notified.`;
   return { tone: 'warning', title, text };
 }

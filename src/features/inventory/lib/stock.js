@@ -18,9 +18,11 @@ export function getStockChange(material, values, corrected) {
 }
 
 /** A later stock count has settled the quantity, so correcting `movement` leaves it alone. */
-export const isCountedSince = (material, movement) => Date.parse(material.countedAt) > Date.parse(movement.at);
+export const isCountedSince = (material, movement) =>
+  Date.parse(material.countedAt) > Date.parse(movement.at);
 
-export const isLowStock = ({ quantity, minQuantity, archived }) => !archived && new Big(quantity).lte(minQuantity);
+export const isLowStock = ({ quantity, minQuantity, archived }) =>
+  !archived && new Big(quantity).lte(minQuantity);
 
 /** Returns the fields of `material` that differ after its quantity has grown by `change`. */
 export function previewChange(material, change) {

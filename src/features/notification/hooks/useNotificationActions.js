@@ -25,7 +25,8 @@ export function useNotificationActions() {
 
     function openNotification(notification) {
       const { id, title, readAt } = notification;
-      if (!readAt) submitRead([notification], { url: `${path}/${id}/read`, label: `Mark “${title}” as read` });
+      if (!readAt)
+        submitRead([notification], { url: `${path}/${id}/read`, label: `Mark “${title}” as read` });
       const { route, tab, params } = getDestination(notification);
       if (tab) openTab(navigation, tab, params);
       else navigation.navigate(route, params);
@@ -35,7 +36,11 @@ export function useNotificationActions() {
     function markAllRead(notifications) {
       submitRead(
         notifications.filter(({ readAt }) => !readAt),
-        { url: `${path}/read-all`, body: { until: notifications[0].createdAt }, label: 'Mark all notifications as read' },
+        {
+          url: `${path}/read-all`,
+          body: { until: notifications[0].createdAt },
+          label: 'Mark all notifications as read',
+        },
       );
     }
 

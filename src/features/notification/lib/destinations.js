@@ -11,9 +11,14 @@ const DESTINATIONS_BY_ENTITY = {
   customer: createRecordDestination('CustomerDetail', 'Customers'),
   material: createRecordDestination('MaterialDetail', 'Materials'),
   assignment: ({ entityId }) => ({ tab: 'Calendar', params: { assignmentId: entityId } }),
-  correction_request: ({ kind }) => ({ route: kind === 'correction_requested' ? 'TimesheetReview' : 'Timesheet' }),
+  correction_request: ({ kind }) => ({
+    route: kind === 'correction_requested' ? 'TimesheetReview' : 'Timesheet',
+  }),
   leave_request: ({ entityId }) => ({ route: 'LeaveRequestDetail', params: { id: entityId } }),
-  member: ({ kind }) => ({ route: 'Admin', params: { tab: kind === 'erasure_requested' ? 'privacy' : 'members' } }),
+  member: ({ kind }) => ({
+    route: 'Admin',
+    params: { tab: kind === 'erasure_requested' ? 'privacy' : 'members' },
+  }),
   project: ({ entityId }) => ({ route: 'ProjectDetail', params: { id: entityId } }),
   task: ({ entityId }) => ({ route: 'AllTasks', params: { taskId: entityId } }),
   work_session: ({ entityId }) => ({ route: 'Timesheet', params: { workSessionId: entityId } }),
