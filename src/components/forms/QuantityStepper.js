@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 import { StyleSheet } from 'react-native';
 
 import { parseDecimal } from '../../lib/numbers';

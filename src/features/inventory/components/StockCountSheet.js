@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { FormField, FormSheet, InlineBanner, QuantityStepper, showToast } from '../../../components';

@@ -1,5 +1,5 @@
 // The part of the server's stock rules that the app needs to show a change before it is sent.
-import Big from 'big.js';
+import { Big } from 'big.js';
 
 import { getDecimalRules, requireValue } from '../../../lib/fieldRules';
 import { compareByName } from '../../../lib/search';
