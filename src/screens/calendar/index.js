@@ -1,1 +1,21 @@
-export const calendarArea = {};
+import { AssetBookings, ProjectResourceCards, TodayShifts } from '../../features/schedule';
+import { CalendarScreen } from './CalendarScreen';
+
+const modules = ['resources'];
+
+export const calendarArea = {
+  tabs: [
+    {
+      name: 'Calendar',
+      icon: 'calendar',
+      order: 30,
+      modules: ['calendar', 'resources'],
+      Component: CalendarScreen,
+    },
+  ],
+  sections: [
+    { slot: 'home', key: 'shifts', order: 50, modules, Component: TodayShifts },
+    { slot: 'project', key: 'resources', order: 10, modules, Component: ProjectResourceCards },
+    { slot: 'asset', key: 'bookings', order: 10, modules, Component: AssetBookings },
+  ],
+};

@@ -1,0 +1,14 @@
+export { AgendaView } from './components/AgendaView';
+export { AssetBookings } from './components/AssetBookings';
+export { CalendarBar } from './components/CalendarBar';
+export { DayView } from './components/day/DayView';
+export { DayNotesBar, DayNotesSheet } from './components/DayNotes';
+export { AssignmentSheet } from './components/form/AssignmentSheet';
+export { ProjectFilterBanner, ProjectFilterButton } from './components/ProjectFilter';
+export { ProjectResourceCards } from './components/ProjectResourceCards';
+export { ShiftSheet } from './components/ShiftSheet';
+export { TodayShifts } from './components/TodayShifts';
+export { WeekView } from './components/week/WeekView';
+export { useCalendar } from './hooks/useCalendar';
+export { useCalendarSelection } from './hooks/useCalendarSelection';
+export { getDayNotes } from './lib/dayNotes';
