@@ -1,0 +1,1 @@
+export { PayRatesSection } from './components/PayRatesSection';

@@ -1,0 +1,9 @@
+export { DateRangeSheet } from './components/DateRangeSheet';
+export { HoursReport } from './components/HoursReport';
+export { LeaveReport } from './components/LeaveReport';
+export { PointsReport } from './components/PointsReport';
+export { ProjectCostsSection } from './components/ProjectCostsSection';
+export { ProjectsReport } from './components/ProjectsReport';
+export { StockReport } from './components/StockReport';
+export { TeamReport } from './components/TeamReport';
+export { getDefaultRange } from './lib/ranges';
