@@ -34,7 +34,7 @@ function AccountRows({ member }) {
         <ListRow title="E-mail" subtitle={member.email} leading={<IconTile icon="mail" tone="info" />} />
         <ToggleRow
           title="Active"
-          subtitle={member.active ? 'Can sign in and clock in' : 'Can’t sign in'}
+          subtitle={member.active ? 'Can sign in' : 'Can’t sign in'}
           leading={<IconTile icon="power" tone={member.active ? 'success' : 'neutral'} />}
           isOn={member.active}
           onChange={(isOn) => (isOn ? activate() : deactivateSheet.open())}
@@ -42,7 +42,7 @@ function AccountRows({ member }) {
         {member.active && !isSelf && (
           <ListRow
             title="Reset password"
-            subtitle="With a code that you pass on"
+            subtitle="Give them a code"
             leading={<IconTile icon="key" tone="teal" />}
             hasChevron
             onPress={() => resetSheet.open()}

@@ -30,7 +30,7 @@ export function ForgotPasswordScreen({ navigation, route }) {
     >
       <EmailField
         form={form}
-        hint="Can’t open your e-mail? Your admin can give you a code."
+        hint="No access to it? Your admin can give you a code."
         returnKeyType="send"
         onSubmitEditing={createSubmitHandler(form, handleSubmit)}
       />

@@ -1,7 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 
-import { DiscardSheet, FormField, SegmentedControl, SubmitButton, useSheet } from '../../components';
+import { DiscardSheet, FormField, Row, SegmentedControl, SubmitButton, useSheet } from '../../components';
 import { AuthScreen, CodeField, EmailField, NewPasswordField, useAuth } from '../../features/auth';
 import {
   CompanyNameField,
@@ -80,10 +80,17 @@ export function SignUpScreen({ navigation, route }) {
       <EmailField form={form} {...getNextFieldProps('password')} />
       <NewPasswordField form={form} name="password" label="Password" />
       {!isJoining && (
-        <>
-          <FormField form={form} name="timeZone" as={TimeZoneField} rules={TIME_ZONE_RULES} />
-          <FormField form={form} name="currency" as={CurrencyField} />
-        </>
+        <Row gap={8} align="flex-start">
+          <FormField
+            form={form}
+            name="timeZone"
+            as={TimeZoneField}
+            rules={TIME_ZONE_RULES}
+            icon={null}
+            style={{ flex: 1 }}
+          />
+          <FormField form={form} name="currency" as={CurrencyField} icon={null} style={{ flex: 1 }} />
+        </Row>
       )}
       <DiscardSheet {...discardSheet.props} onConfirm={() => navigation.dispatch(discardSheet.value)} />
     </AuthScreen>

@@ -16,7 +16,7 @@ export function EditMemberSheet({ member, ...sheetProps }) {
       {...sheetProps}
       icon="person"
       title="Name and role"
-      subtitle={member.email}
+      subtitle={member.name}
       form={form}
       onSubmit={(values) => updateMember(member.id, values)}
     >

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 
-import { IconTile, ListRow, ToneBadge } from '../../../components';
+import { AppText, IconTile, ListRow, ToneBadge } from '../../../components';
 import { formatShortDate, toLocalDate } from '../../../lib/dates';
 import { useSession, useToday } from '../../../runtime';
 import { formatCode } from '../../auth';
@@ -11,7 +11,11 @@ export const InviteRow = memo(function InviteRow({ invite, onPress }) {
   return (
     <ListRow
       title={formatCode(invite.code)}
-      subtitle={invite.email ?? `Expires ${expiryDate}`}
+      subtitle={
+        <AppText variant="caption" isSecondary numberOfLines={1}>
+          {invite.email ?? `Expires ${expiryDate}`}
+        </AppText>
+      }
       leading={<IconTile icon={invite.email ? 'mail' : 'key'} tone="primary" isRound />}
       trailing={<ToneBadge {...ROLE_BADGES[invite.role]} />}
       onPress={onPress && (() => onPress(invite))}
