@@ -38,6 +38,7 @@ type passwordReset struct {
 	MemberID      uuid.UUID
 	EncryptedCode []byte
 	ExpiresAt     time.Time
+	CreatedBy     *uuid.UUID
 }
 
 // RequestPasswordReset implements POST /auth/forgot-password.
@@ -133,9 +134,14 @@ func (h *Handler) ResetPassword(ctx context.Context, request api.ResetPasswordRe
 }
 
 func (h *Handler) issueResetCode(tx *gorm.DB, memberID uuid.UUID, lifetime time.Duration) (api.ResetCode, error) {
-	issued := api.ResetCode{Code: accesscode.Generate(), ExpiresAt: access.FromTx(tx).Now.Add(lifetime)}
+	actor := access.FromTx(tx)
+	issued := api.ResetCode{Code: accesscode.Generate(), ExpiresAt: actor.Now.Add(lifetime)}
 	reset := passwordReset{
-		Key: database.NewKey(nil), MemberID: memberID, EncryptedCode: h.cipher.Encrypt(issued.Code), ExpiresAt: issued.ExpiresAt,
+		Key:           database.NewKey(nil),
+		MemberID:      memberID,
+		EncryptedCode: h.cipher.Encrypt(issued.Code),
+		ExpiresAt:     issued.ExpiresAt,
+		CreatedBy:     actor.OptionalMemberID(),
 	}
 	if err := tx.Create(&reset).Error; err != nil {
 		return api.ResetCode{}, fmt.Errorf("store reset code of member %s: %w", memberID, err)

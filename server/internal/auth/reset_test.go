@@ -151,3 +151,15 @@ func TestAdminCannotIssueOwnResetCode(t *testing.T) {
 
 	assert.Zero(t, server.CountRows("password_resets"))
 }
+
+func TestResetCodeFromDemotedAdminIsRefused(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	admin := server.NewCompany().Admin
+	successor := apitest.Decode[api.AuthSession](joinCompany(server, email, createInvite(admin, api.RoleAdmin).Code)).Member
+	issued := apitest.Decode[api.ResetCode](admin.Post("/members/"+successor.ID.String()+"/reset-codes", nil))
+
+	admin.Patch("/members/"+admin.MemberID.String(), apitest.JSON{"role": "manager"}).RequireStatus(http.StatusOK)
+
+	resetPassword(server, email, issued.Code).RequireError(http.StatusUnprocessableEntity, "invalid_reset_code")
+}

@@ -87,3 +87,15 @@ func TestCleanupDeletesOnlyExpiredInvitesThatWereNotRedeemed(t *testing.T) {
 	assert.Zero(t, server.CountRows("invites WHERE id = ?", expired.ID))
 	assert.Equal(t, 2, server.CountRows("invites"))
 }
+
+func TestDeactivatingAnAdminDeletesOnlyTheirOpenInvites(t *testing.T) {
+	t.Parallel()
+	company := apitest.NewServer(t).NewCompany()
+	leavingAdmin := company.AddMember("Second Admin", api.RoleAdmin)
+	createInvite(leavingAdmin)
+	kept := createInvite(company.Admin)
+
+	company.Admin.Patch("/members/"+leavingAdmin.MemberID.String(), apitest.JSON{"active": false}).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, []api.Invite{kept}, listInvites(company.Admin))
+}

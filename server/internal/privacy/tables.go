@@ -43,7 +43,7 @@ var PersonalTables = []PersonalTable{
 		Name: "auth_sessions", OwnerColumn: "member_id", Erasure: deleteOwnRows("auth_sessions"),
 	},
 	{
-		Name: "password_resets", OwnerColumn: "member_id", WithheldColumns: []string{"encrypted_code"},
+		Name: "password_resets", OwnerColumn: "member_id", MentionColumns: createdBy, WithheldColumns: []string{"encrypted_code"},
 		Erasure: deleteOwnRows("password_resets"),
 	},
 	{

@@ -4,9 +4,15 @@ import { compareText } from '../../../lib/search';
 const compareByNewest = (first, second) =>
   Date.parse(second.expiresAt) - Date.parse(first.expiresAt) || compareText(first.id, second.id);
 
-/** The invites that can still be redeemed. */
+/** The invites that can still be redeemed. The server deletes those of a member who stops being an admin. */
 export function useInvites() {
-  return useRecordList({ entity: 'invite', path: '/invites', compare: compareByNewest, loadsAllPages: true });
+  return useRecordList({
+    entity: 'invite',
+    path: '/invites',
+    compare: compareByNewest,
+    loadsAllPages: true,
+    dependsOn: ['member'],
+  });
 }
 
 export function useInviteActions() {
