@@ -15,12 +15,13 @@ import (
 
 var onePerHour = ratelimit.Limit{Key: "narrow", MaxCount: 1, Window: time.Hour}
 
-func requireRateLimited(t *testing.T, err error) *apperror.Error {
+// requireRateLimited returns the message of the refusal.
+func requireRateLimited(t *testing.T, err error) string {
 	t.Helper()
 	var refusal *apperror.Error
 	require.ErrorAs(t, err, &refusal)
 	require.Equal(t, http.StatusTooManyRequests, refusal.Status)
-	return refusal
+	return refusal.Message
 }
 
 func TestRefusalSaysWhenTheWindowEnds(t *testing.T) {
@@ -30,9 +31,9 @@ func TestRefusalSaysWhenTheWindowEnds(t *testing.T) {
 	require.NoError(t, limiter.CountAttempt(t.Context(), onePerHour))
 	server.AdvanceTime(20 * time.Minute)
 
-	refusal := requireRateLimited(t, limiter.CountAttempt(t.Context(), onePerHour))
+	message := requireRateLimited(t, limiter.CountAttempt(t.Context(), onePerHour))
 
-	assert.Equal(t, "Too many tries. Try again in 40 minutes.", refusal.Message)
+	assert.Equal(t, "Too many tries. Try again in 40 minutes.", message)
 }
 
 func TestAttemptRefusedByNarrowLimitDoesNotCountTowardsWideLimit(t *testing.T) {
