@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import { useApiQuery } from '../../../api';
 import { useNow, useSession } from '../../../runtime';
@@ -17,9 +17,12 @@ export function useBookingCaptions() {
     isEnabled: hasModule('resources'),
     pollInterval: POLL_INTERVAL_MS,
   });
-  return useMemo(() => {
-    if (!data) return () => undefined;
-    const captionsById = describeBookings(data.items, now, timeZone);
-    return (assetId) => captionsById.get(assetId) ?? 'No bookings this week';
-  }, [data, now, timeZone]);
+  const captionsById = useMemo(
+    () => data && describeBookings(data.items, now, timeZone),
+    [data, now, timeZone],
+  );
+  return useCallback(
+    (assetId) => captionsById && (captionsById.get(assetId) ?? 'No bookings this week'),
+    [captionsById],
+  );
 }
