@@ -12,7 +12,7 @@ export const POINT_VALUE_RULES = {
 };
 
 /** One rule of `POINT_REASONS` with a stepper. `value` is text, because it can also be typed. */
-export function PointRuleField({ reason, value, onChange, error }) {
+export function PointRuleField({ reason, value = '', onChange, error }) {
   const points = Number.parseInt(value, 10) || 0;
   const stepBy = (step) => onChange(String(Math.min(Math.max(points + step, 0), MAX_POINTS)));
   return (
@@ -62,7 +62,7 @@ export function PointRuleField({ reason, value, onChange, error }) {
 
 const styles = StyleSheet.create({
   field: { padding: 16 },
-  description: { flexGrow: 1, flexBasis: 130 },
+  description: { flexGrow: 1, flexBasis: 140 },
   title: { flex: 1 },
   inputBox: { width: 60, height: 48 },
   input: { fontFamily: FONT_FAMILIES[700], fontSize: 22, textAlign: 'center' },

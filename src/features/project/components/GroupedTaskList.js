@@ -2,7 +2,7 @@ import { useCallback, useMemo } from 'react';
 
 import { CardSlice, RecordList, SectionHeading } from '../../../components';
 import { useToday } from '../../../runtime';
-import { useMemberNames } from '../../member';
+import { getFirstName, useMemberNames } from '../../member';
 import { useProjectsById } from '../hooks/useProjects';
 import { useTaskActions } from '../hooks/useTaskActions';
 import { isArchived } from '../lib/projects';
@@ -39,12 +39,13 @@ export function GroupedTaskList({ list, showsAssignee, empty, onTaskPress }) {
   const renderRow = useCallback(
     ({ title, task, isFirst, isLast }) => {
       if (!task) return <SectionHeading title={title} />;
-      const assigneeName = showsAssignee && (task.assigneeId ? getMemberName(task.assigneeId) : 'Unassigned');
+      const assigneeName =
+        showsAssignee && (task.assigneeId ? getFirstName(getMemberName(task.assigneeId)) : 'Unassigned');
       return (
         <CardSlice isFirst={isFirst} isLast={isLast} dividerInset={TASK_TEXT_INSET}>
           <OpenTaskRow
             task={task}
-            subtitle={[assigneeName, projectsById.get(task.projectId)?.name].filter(Boolean).join(' · ')}
+            caption={[assigneeName, projectsById.get(task.projectId)?.name].filter(Boolean).join(' · ')}
             today={today}
             onAdvance={advanceStatus}
             onPress={onTaskPress}

@@ -38,7 +38,7 @@ export function HomeTasks({ home }) {
           <OpenTaskRow
             key={task.id}
             task={task}
-            subtitle={getProjectName(task)}
+            caption={getProjectName(task)}
             today={today}
             onAdvance={advanceStatus}
             onPress={taskSheet.open}

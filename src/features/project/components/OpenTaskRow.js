@@ -13,8 +13,20 @@ function DueDateLabel({ label, tone }) {
   );
 }
 
-/** A task in a list that spans projects. `subtitle` names its project. */
-export const OpenTaskRow = memo(function OpenTaskRow({ task, today, ...props }) {
+/** A task in a list that spans projects. `caption` names its project. */
+export const OpenTaskRow = memo(function OpenTaskRow({ task, caption, today, ...handlers }) {
   const dueDate = describeDueDate(task, today);
-  return <TaskRow task={task} trailing={dueDate && <DueDateLabel {...dueDate} />} {...props} />;
+  const subtitle = Boolean(caption) && (
+    <AppText variant="caption" isSecondary numberOfLines={1}>
+      {caption}
+    </AppText>
+  );
+  return (
+    <TaskRow
+      task={task}
+      subtitle={subtitle}
+      trailing={dueDate && <DueDateLabel {...dueDate} />}
+      {...handlers}
+    />
+  );
 });

@@ -1,4 +1,5 @@
-import { addDays, formatDate } from '../../../lib/dates';
+import { addDays, countDaysBetween, formatDate } from '../../../lib/dates';
+import { formatCount } from '../../../lib/numbers';
 import { compareText } from '../../../lib/search';
 import { compareOptionalDates } from './projects';
 
@@ -38,9 +39,8 @@ export const canDeleteTask = (task, session) =>
 export function describeDueDate(task, today) {
   if (!task.dueDate) return null;
   if (isDone(task) || task.dueDate > today) return { label: formatDate(task.dueDate, today) };
-  return task.dueDate === today
-    ? { label: 'Due today', tone: 'warning' }
-    : { label: 'Overdue', tone: 'danger' };
+  if (task.dueDate === today) return { label: 'Due today', tone: 'warning' };
+  return { label: `${formatCount(countDaysBetween(task.dueDate, today), 'day')} late`, tone: 'danger' };
 }
 
 /** Returns `{ title, tasks }` for each range of due dates that has any of `tasks`, in their order. */

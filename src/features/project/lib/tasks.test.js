@@ -3,7 +3,7 @@ import { describeDueDate, groupByDueDate } from './tasks';
 const TODAY = '2027-03-01';
 
 test.each([
-  ['todo', '2027-02-28', { label: 'Overdue', tone: 'danger' }],
+  ['todo', '2027-02-28', { label: '1 day late', tone: 'danger' }],
   ['doing', '2027-03-01', { label: 'Due today', tone: 'warning' }],
   ['todo', '2027-03-02', { label: 'Tue 2 Mar' }],
   ['done', '2027-02-28', { label: 'Sun 28 Feb' }],
