@@ -117,11 +117,20 @@ test('a manager creates a material, corrects its opening stock and counts it', a
   await phone.fill('Quantity', '2,5');
   await phone.tap('Save 2.5 t');
   await expect(phone.getByText('Corrected, was +25')).toBeVisible();
-  await phone.tap('More actions');
   await phone.tap('Count stock');
   await phone.fill('Counted quantity', '2');
   await phone.tap('Save count');
 
   await expect(phone.getByText('−0.5')).toBeVisible();
   await expect(phone.getByText('€55.66')).toBeVisible();
+});
+
+test('usage logged on a project is listed there without costs for an employee', async ({ openDevice }) => {
+  const phone = await openDevice((await createCompany()).employee);
+  await phone.openTab('Projects');
+  await phone.tap(/Riverside/);
+
+  await logCement(phone, '2');
+
+  await expect(phone.getByRole('button', /^Cement\s*2 bags$/)).toBeVisible();
 });

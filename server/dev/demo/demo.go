@@ -70,6 +70,7 @@ func Seed(ctx context.Context, server *application.Application, accountsPath str
 	s.seedAttendance()
 	s.seedInventory()
 	s.seedReports()
+	s.markOldNotificationsRead()
 	if s.err != nil {
 		return fmt.Errorf("seed demo company (start with -reset to try again): %w", s.err)
 	}

@@ -33,7 +33,6 @@ export function MaterialDetailScreen({ navigation, route }) {
   const material = query.data;
 
   const listMenuActions = () => [
-    { label: 'Count stock', icon: 'clipboard', onPress: () => countSheet.open() },
     { label: 'Edit material', icon: 'create', onPress: () => navigation.navigate('MaterialForm', { id }) },
     Number(material.quantity) === 0 && {
       label: material.archived ? 'Restore from archive' : 'Archive material',
@@ -59,7 +58,12 @@ export function MaterialDetailScreen({ navigation, route }) {
       <QueryContent query={query}>
         {() => (
           <>
-            <MovementHistory material={material} movements={movements} onCorrect={correctionSheet.open} />
+            <MovementHistory
+              material={material}
+              movements={movements}
+              onCorrect={correctionSheet.open}
+              onCount={() => countSheet.open()}
+            />
             <MenuSheet {...menu.props} title={material.name} actions={listMenuActions()} />
             {logSheet.key > 0 && (
               <LogMovementSheet key={`log-${logSheet.key}`} {...logSheet.props} material={material} />

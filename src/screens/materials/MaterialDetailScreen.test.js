@@ -146,6 +146,18 @@ describe('history', () => {
     expect(await screen.findByText(/Corrected, was −40/)).toBeOnTheScreen();
   });
 
+  test('offline, a history that was never loaded is not shown as empty', async () => {
+    const phone = await createStockPhone([cement]);
+    await renderApp(phone, 'Materials');
+    await screen.findByText('Cement');
+    await setOnline(phone, false);
+
+    fireEvent.press(screen.getByText('Cement'));
+
+    expect(await screen.findByText('Earlier entries need signal')).toBeOnTheScreen();
+    expect(screen.queryByText('No movements yet')).toBeNull();
+  });
+
   test('an employee can open only their own movement', async () => {
     const phone = await createStockPhone([cement]);
     phone.api.seed('/stock-movements', [
@@ -174,7 +186,6 @@ describe('history', () => {
 test('a stock count shows the difference and sends the counted quantity', async () => {
   const phone = await createStockPhone([cement], { role: 'manager' });
   await renderApp(phone, 'MaterialDetail', { id: cement.id });
-  fireEvent.press(await screen.findByLabelText('More actions'));
   fireEvent.press(await screen.findByText('Count stock'));
   fireEvent.changeText(await screen.findByLabelText('Counted quantity'), '7');
   await screen.findByText('3 bags missing');
@@ -185,4 +196,16 @@ test('a stock count shows the difference and sends the counted quantity', async 
   expect(listBodies(phone, 'POST', '/stock-counts')).toMatchObject([
     { materialId: cement.id, countedQuantity: '7' },
   ]);
+});
+
+test('a used-up material can be archived', async () => {
+  const material = buildMaterial({ quantity: '0', lowStock: true });
+  const phone = await createStockPhone([material], { role: 'manager' });
+  await renderApp(phone, 'MaterialDetail', { id: material.id });
+  fireEvent.press(await screen.findByLabelText('More actions'));
+
+  fireEvent.press(await screen.findByText('Archive material'));
+
+  expect(await screen.findByText('Archived')).toBeOnTheScreen();
+  await waitFor(() => expect(listBodies(phone, 'PATCH')).toMatchObject([{ archived: true }]));
 });

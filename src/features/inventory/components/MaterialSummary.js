@@ -4,11 +4,14 @@ import { useSession } from '../../../runtime';
 import { getStockBadge, getUnitLabel } from '../lib/labels';
 import { getStockValue, UNIT_COST_SCALE } from '../lib/stock';
 import { StockBar } from './StockBar';
-import { StockTile } from './StockTile';
+import { StockTiles } from './StockTiles';
+
+const MAX_DISPLAY_LENGTH = 8;
 
 export function MaterialSummary({ material }) {
   const { company } = useSession();
   const badge = getStockBadge(material) ?? { label: 'In stock', tone: 'success' };
+  const quantity = formatNumber(material.quantity);
   return (
     <>
       <SurfaceCard>
@@ -22,8 +25,11 @@ export function MaterialSummary({ material }) {
               <ToneBadge {...badge} />
             </Row>
           </Row>
-          <AppText variant="display" tone={material.lowStock ? badge.tone : undefined}>
-            {formatNumber(material.quantity)}{' '}
+          <AppText
+            variant={quantity.length > MAX_DISPLAY_LENGTH ? 'titleLarge' : 'display'}
+            tone={material.lowStock ? badge.tone : undefined}
+          >
+            {quantity}{' '}
             <AppText variant="heading" weight={500} isSecondary>
               {getUnitLabel(material.quantity, material.unit)}
             </AppText>
@@ -45,20 +51,22 @@ export function MaterialSummary({ material }) {
         </Stack>
       </SurfaceCard>
       {material.unitCost !== undefined && (
-        <Row wraps align="stretch">
-          <StockTile
-            icon="pricetag"
-            tone="info"
-            value={formatMoney(material.unitCost, company.currency, { maxDecimals: UNIT_COST_SCALE })}
-            label="Unit cost"
-          />
-          <StockTile
-            icon="wallet"
-            tone="success"
-            value={formatMoney(getStockValue(material), company.currency)}
-            label="Stock value"
-          />
-        </Row>
+        <StockTiles
+          tiles={[
+            {
+              icon: 'pricetag',
+              tone: 'info',
+              label: 'Unit cost',
+              value: formatMoney(material.unitCost, company.currency, { maxDecimals: UNIT_COST_SCALE }),
+            },
+            {
+              icon: 'wallet',
+              tone: 'success',
+              label: 'Stock value',
+              value: formatMoney(getStockValue(material), company.currency),
+            },
+          ]}
+        />
       )}
     </>
   );

@@ -1,4 +1,5 @@
 import { useWatch } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
 
 import { FormField, FormSheet, InlineBanner, QuantityStepper, SegmentedControl } from '../../../components';
 import { requireValue } from '../../../lib/fieldRules';
@@ -8,6 +9,9 @@ import { ProjectField } from '../../project';
 import { formatQuantity, getUnitLabel, MOVEMENT_KINDS } from '../lib/labels';
 import { describeOutcome } from '../lib/movementOutcome';
 import { getStockChange, isCountedSince, QUANTITY_RULES, QUANTITY_SCALE } from '../lib/stock';
+
+/** Below this height, a banner that warns of nothing gives its room to the button. */
+const SHORT_SCREEN_HEIGHT = 640;
 
 const KIND_OPTIONS = Object.entries(MOVEMENT_KINDS).map(([value, { label }]) => ({ value, label }));
 
@@ -22,6 +26,7 @@ const COUNTED_SINCE_BANNER = {
  */
 export function MovementFormSheet({ form, material, corrected, getSubmitLabel, onSubmit, ...sheetProps }) {
   const { hasModule } = useSession();
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   const [kind, quantityText] = useWatch({ control: form.control, name: ['kind', 'qty'] });
   const qty = parseDecimal(quantityText, QUANTITY_SCALE);
 
@@ -59,7 +64,7 @@ export function MovementFormSheet({ form, material, corrected, getSubmitLabel, o
           rules={requireValue('Choose the project that this was used on.')}
         />
       )}
-      <InlineBanner {...outcome} />
+      {!(isShortScreen && outcome.tone === 'neutral') && <InlineBanner {...outcome} />}
     </FormSheet>
   );
 }

@@ -8,8 +8,16 @@ import { useProjectsById } from '../../project';
 import { MaterialSummary } from './MaterialSummary';
 import { MovementRow } from './MovementRow';
 
+function NoteCard({ icon, ...textProps }) {
+  return (
+    <RowGroup>
+      <ListRow leading={<IconTile icon={icon} />} {...textProps} />
+    </RowGroup>
+  );
+}
+
 /** The material's summary above its `movements`, a `useMovements` result. */
-export function MovementHistory({ material, movements, onCorrect }) {
+export function MovementHistory({ material, movements, onCorrect, onCount }) {
   const { member, canManage } = useSession();
   const today = useToday();
   const isOnline = useIsOnline();
@@ -38,14 +46,12 @@ export function MovementHistory({ material, movements, onCorrect }) {
     [canManage, getMemberName, lastIndex, member.id, onCorrect, projectsById, today, unit],
   );
 
-  const isUnavailable = !movements.items && !isOnline;
-  const emptyText = isUnavailable
-    ? { title: 'History needs signal', subtitle: 'You can still log usage.' }
-    : { title: 'No movements yet', subtitle: 'Deliveries and usage will show here.' };
+  // Without the server's answer, the list holds at most the entries that were made on this phone.
+  const isIncomplete = !movements.data && !isOnline;
   return (
     <RecordList
       list={movements}
-      items={isUnavailable ? [] : movements.items}
+      items={movements.items ?? (isIncomplete ? [] : undefined)}
       layout="rows"
       dividerInset={null}
       renderItem={renderMovement}
@@ -53,16 +59,26 @@ export function MovementHistory({ material, movements, onCorrect }) {
       header={
         <>
           <MaterialSummary material={material} />
-          <Section title="History" />
+          <Section title="History" linkLabel={canManage ? 'Count stock' : undefined} onLinkPress={onCount} />
         </>
       }
       empty={
-        <RowGroup>
-          <ListRow
-            leading={<IconTile icon={isUnavailable ? 'cloud-offline' : 'swap-vertical'} />}
-            {...emptyText}
+        isIncomplete ? undefined : (
+          <NoteCard
+            icon="swap-vertical"
+            title="No movements yet"
+            subtitle="Deliveries and usage will show here."
           />
-        </RowGroup>
+        )
+      }
+      footer={
+        isIncomplete && (
+          <NoteCard
+            icon="cloud-offline"
+            title="Earlier entries need signal"
+            subtitle="You can still log usage."
+          />
+        )
       }
     />
   );
