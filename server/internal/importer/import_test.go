@@ -97,7 +97,7 @@ func TestOneInvalidRowImportsNothing(t *testing.T) {
 
 	refusal := sendFile(company, "materials", "Name,Qty\nCement,4\nSand,plenty\n").RequireError(http.StatusUnprocessableEntity, "invalid_rows")
 
-	assert.Equal(t, "Nothing was imported. Row 3, Qty: “plenty” isn’t a number.", refusal.Message)
+	assert.Equal(t, "Nothing was imported. Row 3 – Qty: “plenty” isn’t a number.", refusal.Message)
 	assert.Empty(t, listQuantities(company))
 }
 

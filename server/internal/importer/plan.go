@@ -111,7 +111,7 @@ func (p *plan[Input]) getRefusal() *api.ImportRefusal {
 		return nil
 	}
 	first := p.result.Errors[0]
-	refusal.Code, refusal.Message = "invalid_rows", fmt.Sprintf("Nothing was imported. Row %d, %s", first.RowNumber, first.Message)
+	refusal.Code, refusal.Message = "invalid_rows", fmt.Sprintf("Nothing was imported. Row %d – %s", first.RowNumber, first.Message)
 	return refusal
 }
 

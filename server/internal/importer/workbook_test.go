@@ -138,3 +138,18 @@ func TestWholeNumberStoredWithAPointIsNotText(t *testing.T) {
 
 	assert.Equal(t, map[string]string{"Cement": "12", "Sand": "1.255"}, listQuantities(company))
 }
+
+func TestSparseWorksheetWithMillionsOfCellsIsRefused(t *testing.T) {
+	company := newCompany(t)
+	workbook := excelize.NewFile()
+	writer, err := workbook.NewStreamWriter(firstSheet)
+	require.NoError(t, err)
+	for rowNumber := 1; rowNumber <= 20_000; rowNumber++ {
+		require.NoError(t, writer.SetRow(fmt.Sprintf("IV%d", rowNumber), []any{1}))
+	}
+	require.NoError(t, writer.Flush())
+
+	refusal := sendFile(company, "materials", encodeWorkbook(t, workbook)).RequireError(http.StatusRequestEntityTooLarge, "too_large")
+
+	assert.Contains(t, refusal.Message, "once unpacked")
+}

@@ -11,7 +11,11 @@ import (
 	"github.com/xuri/excelize/v2"
 )
 
-const maxWorksheetCount = 20
+const (
+	maxWorksheetCount = 20
+	// The empty cells before a value count too: a file omits them, but each takes memory once read.
+	maxCellCount = 5_000_000
+)
 
 var (
 	errDamagedWorkbook = newUnreadableError("This isn’t an .xlsx file, or it is damaged. Save it again as .xlsx or as “CSV UTF-8”.")
@@ -78,11 +82,15 @@ func readWorksheet(workbook *excelize.File, name string, maxRowCount int) ([]Row
 	defer formatted.Close()
 	defer raw.Close()
 	var rows []Row
+	cellCount := 0
 	for rowNumber := 1; len(rows) < maxRowCount && formatted.Next() && raw.Next(); rowNumber++ {
 		texts, formattedErr := formatted.Columns()
 		values, rawErr := raw.Columns(excelize.Options{RawCellValue: true})
 		if errors.Join(formattedErr, rawErr) != nil {
 			return nil, errDamagedWorkbook
+		}
+		if cellCount += len(values); cellCount > maxCellCount {
+			return nil, errUnpacksTooLarge
 		}
 		var err error
 		if rows, err = appendRow(rows, Row{Number: rowNumber, Cells: combineCells(texts, values)}); err != nil {
