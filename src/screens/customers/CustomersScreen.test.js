@@ -28,9 +28,12 @@ test.each(['nunez', 'NÚÑEZ', '02079460321'])('offline, a search for %s has one
 
 test('a stage chip shows its count and filters the list', async () => {
   await openCustomers();
+  await screen.findByText(cafe.name);
+  const chip = screen.getByRole('radio', { name: 'Active' });
 
-  fireEvent.press(await screen.findByRole('radio', { name: /^Active ?1$/ }));
+  fireEvent.press(chip);
 
+  expect(chip).toHaveTextContent('Active1');
   expect(screen.queryByText(harbour.name)).toBeNull();
   expect(screen.getByText(cafe.name)).toBeOnTheScreen();
 });

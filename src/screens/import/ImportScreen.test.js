@@ -52,7 +52,7 @@ test('only the last step sends the file without dryRun', async () => {
 test('the preview marks a default', async () => {
   await openPreview();
 
-  expect(await screen.findByText('Unit: pcs (default)')).toBeOnTheScreen();
+  expect(await screen.findByText('pcs (default)')).toBeOnTheScreen();
 });
 
 test('a chosen column is taken from the field that had it', async () => {

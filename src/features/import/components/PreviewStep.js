@@ -1,4 +1,6 @@
-import { AppText, InlineBanner, ScreenScroll } from '../../../components';
+import { StyleSheet } from 'react-native';
+
+import { AppText, InlineBanner, Row, ScreenScroll, Stack } from '../../../components';
 import { formatCount } from '../../../lib/numbers';
 import { isAboutColumns, isOpen } from '../lib/questions';
 import { QuestionCard } from './QuestionCard';
@@ -9,7 +11,7 @@ function getVerdict({ errorCount, createdCount, skippedCount, questions }, noun)
     return {
       tone: 'danger',
       title: `${formatCount(errorCount, 'row')} can’t be imported`,
-      text: 'Correct the file and choose it again, or change the columns. Nothing is saved until every row is right.',
+      text: 'Correct the file, or change the columns. Nothing is saved until then.',
     };
   }
   if (questions.some(isOpen)) {
@@ -34,14 +36,23 @@ const renderMessage = ({ rowNumber, message }) => (
   </>
 );
 
-const describeValue = ({ label, text, isDefault }) => `${label}: ${text}${isDefault ? ' (default)' : ''}`;
+const renderValue = ({ label, text, isDefault }) => (
+  <Stack key={label} gap={0} style={styles.value}>
+    <AppText variant="captionSmall" weight={500} isSecondary>
+      {label}
+    </AppText>
+    <AppText variant="label" weight={isDefault ? 500 : 600} isSecondary={isDefault}>
+      {isDefault ? `${text} (default)` : text}
+    </AppText>
+  </Stack>
+);
 
 const renderRecord = ({ name, values }) => (
   <>
     <AppText variant="bodyStrong">{name}</AppText>
-    <AppText variant="caption" isSecondary>
-      {values.map(describeValue).join(' · ')}
-    </AppText>
+    <Row wraps align="flex-start" style={styles.values}>
+      {values.map(renderValue)}
+    </Row>
   </>
 );
 
@@ -79,3 +90,8 @@ export function PreviewStep({ flow, noun }) {
     </ScreenScroll>
   );
 }
+
+const styles = StyleSheet.create({
+  values: { columnGap: 18, rowGap: 6, marginTop: 2 },
+  value: { flexShrink: 1 },
+});

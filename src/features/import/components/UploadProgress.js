@@ -2,15 +2,17 @@ import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { AppText, CircularProgress, Stack } from '../../../components';
+import { useTheme } from '../../../theme';
 
 /** Shows the sent fraction of the file, and then that the server is working on it. */
 export function UploadProgress({ upload: { isDryRun, progress } }) {
+  const { colorBorder } = useTheme();
   const isSent = progress === 1;
   const serverTitle = isDryRun ? 'Checking every row…' : 'Importing…';
   return (
     <Stack isFlexible align="center" style={styles.container}>
-      <CircularProgress value={progress} size={132} strokeWidth={11} label="File sent">
-        {isSent ? (
+      <CircularProgress value={progress} size={132} strokeWidth={11} trackColor={colorBorder} label="File sent">
+        {isSent || progress === 0 ? (
           <ActivityIndicator size={36} />
         ) : (
           <AppText variant="title" isTabular>
