@@ -68,8 +68,9 @@ func TestInvalidCustomerIsRefusedByField(t *testing.T) {
 func TestReplayedCreateStoresOneCustomer(t *testing.T) {
 	company := newCompany(t)
 	body := apitest.JSON{"id": uuid.New(), "name": "Harbour Homes"}
+	created := createCustomer(company, body)
 
-	assert.Equal(t, createCustomer(company, body), createCustomer(company, body))
+	assert.Equal(t, created, createCustomer(company, body))
 	assert.Equal(t, 1, company.Server.CountRows("audit_logs WHERE entity = 'customer'"))
 }
 

@@ -47,7 +47,7 @@ var (
 	}
 	materialFields = []field{
 		{name: "name", label: "Name", providesName: true, headers: `name, material, material name, item name, product name, product,
-			display name, item, article, description, bezeichnung, artikel, désignation, nom, nombre, producto`},
+			display name, item, article, description, bezeichnung, artikel, désignation, nom, nombre`},
 		{name: "quantity", label: "Quantity", valueType: numberValue, defaultValue: "0", headers: `remaining, quantity on hand,
 			qty available, qty on hand, on hand, in stock, quantity, qty, stock, opening quantity, menge, bestand, quantité, cantidad`},
 		{name: "unit", label: "Unit", defaultValue: "pcs", headers: `unit, unit of measure, uom, uom id, einheit, unité, unidad`},

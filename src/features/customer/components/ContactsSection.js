@@ -8,7 +8,9 @@ import {
   Section,
   useSheet,
 } from '../../../components';
+import { useShownChanges } from '../../../offline';
 import { useSession } from '../../../runtime';
+import { CUSTOMERS } from '../api/resources';
 import { useContactLinks } from '../hooks/useContactLinks';
 import { useContactChanges, useContacts } from '../hooks/useContacts';
 import { ContactSheet } from './ContactSheet';
@@ -17,6 +19,7 @@ import { EmptySection } from './EmptySection';
 export function ContactsSection({ customer }) {
   const { canManage } = useSession();
   const contacts = useContacts(customer.id);
+  const isNewCustomer = useShownChanges(CUSTOMERS.entity).some(({ createdId }) => createdId === customer.id);
   const { deleteContact } = useContactChanges(customer.id);
   const { callPhone, writeEmail } = useContactLinks();
   const menu = useSheet();
@@ -64,12 +67,7 @@ export function ContactsSection({ customer }) {
       {contacts.items?.length > 0 ? (
         <RowGroup>{contacts.items.map(renderContact)}</RowGroup>
       ) : (
-        <EmptySection
-          list={contacts}
-          isKnownEmpty={customer.isPendingSync}
-          icon="person"
-          title="No contacts yet"
-        />
+        <EmptySection list={contacts} isKnownEmpty={isNewCustomer} icon="person" title="No contacts yet" />
       )}
       <MenuSheet
         {...menu.props}

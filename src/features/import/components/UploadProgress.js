@@ -11,7 +11,13 @@ export function UploadProgress({ upload: { isDryRun, progress } }) {
   const serverTitle = isDryRun ? 'Checking every row…' : 'Importing…';
   return (
     <Stack isFlexible align="center" style={styles.container}>
-      <CircularProgress value={progress} size={132} strokeWidth={11} trackColor={colorBorder} label="File sent">
+      <CircularProgress
+        value={progress}
+        size={132}
+        strokeWidth={11}
+        trackColor={colorBorder}
+        label="File sent"
+      >
         {isSent || progress === 0 ? (
           <ActivityIndicator size={36} />
         ) : (
