@@ -185,7 +185,7 @@ test('an assignment queued offline that meets a conflict waits for confirmation'
   await callApi(company.admin, 'PATCH', `/assets/${truck.id}`, { status: 'maintenance' });
 
   await device.setOffline(false);
-  await expect(device.getByText('1 change needs your confirmation')).toBeVisible();
+  await expect(device.getByRole('button', '1 change needs your confirmation')).toBeVisible();
   await device.restart();
   await device.openTab('Calendar');
   await device.tap(/^Tipper, Booked, .*Conflict/);

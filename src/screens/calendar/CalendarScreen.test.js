@@ -108,7 +108,7 @@ describe('the form', () => {
     await pressText('Repeat');
     await pressText('Fri');
     await pressLabel(/^Until/);
-    await pressLabel(/ 12 \w+ 20\d\d$/);
+    await pressLabel('Friday 12 March 2027');
     await pressText('Save assignment');
 
     expect(await findRequestBody(phone, 'POST', '/assignment-series')).toMatchObject({

@@ -51,6 +51,7 @@ function AgendaDay({ date, shifts, notes, directory, onAssignmentPress, onNotesP
         directory={directory}
         maxCount={MAX_NOTE_COUNT}
         onProjectPress={onProjectPress}
+        rowStyle={styles.noteRow}
       />
       {noteCount > MAX_NOTE_COUNT && (
         <ActionButton
@@ -105,5 +106,7 @@ export function AgendaView({ calendar, date, isWholeWeek, getNotes, onDateChange
 const styles = StyleSheet.create({
   strip: { marginHorizontal: 12, marginBottom: 8 },
   heading: { marginHorizontal: -4 },
+  // Lines a note's text up with that of a shift.
+  noteRow: { gap: 32 },
   row: { paddingHorizontal: 0 },
 });

@@ -98,6 +98,7 @@ export function AssetBookings({ asset }) {
           <ActionButton
             icon="calendar"
             label="Book asset"
+            variant="outline"
             onPress={() => formSheet.open({ initialValues: { assetId: asset.id } })}
           />
         )}

@@ -10,7 +10,7 @@ function describeConflict(conflict, directory, timeZone, today) {
   if (conflict.kind === 'leave')
     return { icon: 'sunny', title: 'On leave', text: formatLeavePeriod(conflict, timeZone, today) };
   if (conflict.kind === 'overlap') {
-    const text = `${directory.getTitle(conflict)} · ${formatSlot(conflict, timeZone, today)}`;
+    const text = `${formatSlot(conflict, timeZone, today)} · ${directory.getTitle(conflict)}`;
     return { icon: 'time', title: 'Already booked', text };
   }
   const title = UNAVAILABLE_LABELS[conflict.kind];

@@ -63,7 +63,12 @@ export function ConflictSheet({ sheet, directory, safeLabel }) {
         <ListRow
           leading={<ResourceAvatar resource={resources[0]} size={40} isTinted />}
           title={joinNames(resources.map(({ name }) => name))}
-          subtitle={`${directory.getTitle(assignment)} · ${formatSlot(assignment, timeZone, today)}`}
+          subtitle={[
+            assignment.projectId && directory.getTitle(assignment),
+            formatSlot(assignment, timeZone, today),
+          ]
+            .filter(Boolean)
+            .join(' · ')}
         />
       </InsetPanel>
       <ConflictBanners conflicts={conflicts} directory={directory} showsNames={areSeveral} />

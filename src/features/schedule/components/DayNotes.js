@@ -46,7 +46,7 @@ export function DayNotesBar({ notes, directory, onPress }) {
 }
 
 /** A row for each of `notes`, up to `maxCount`. */
-export function DayNoteRows({ notes, directory, maxCount, onProjectPress }) {
+export function DayNoteRows({ notes, directory, maxCount, rowStyle, onProjectPress }) {
   const { timeZone } = useSession();
   const today = useToday();
   const { holiday, deadlines, leave } = notes;
@@ -70,7 +70,12 @@ export function DayNoteRows({ notes, directory, maxCount, onProjectPress }) {
   return rows
     .slice(0, maxCount)
     .map(({ key, icon, tone, ...row }) => (
-      <ListRow key={key} leading={<IconTile icon={icon} tone={tone} />} style={FLUSH_ROW} {...row} />
+      <ListRow
+        key={key}
+        leading={<IconTile icon={icon} tone={tone} />}
+        style={[FLUSH_ROW, rowStyle]}
+        {...row}
+      />
     ));
 }
 

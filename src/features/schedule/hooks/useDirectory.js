@@ -27,6 +27,7 @@ const toAssetResource = ({ id, name, kind, status, serviceDue }) => ({
   icon: ASSET_KINDS[kind].icon,
   tone: ASSET_KINDS[kind].tone,
   unavailableLabel: UNAVAILABLE_LABELS[status],
+  status,
   serviceDue,
 });
 

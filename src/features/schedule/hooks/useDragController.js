@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import {
   measure,
@@ -93,6 +93,18 @@ export function useDragController({ columnKinds, columnWidth, onDrop }) {
   }, false);
   useEffect(() => edgeScroller.setActive(lifted !== null), [edgeScroller, lifted]);
 
+  /** Ends the drag without a drop, as when someone else deletes the lifted assignment. */
+  const cancelDrag = useCallback(() => {
+    session.set(null);
+    setLifted(null);
+  }, [session]);
+
+  // It reads the lifted item, because the tray can recycle the gesture's view for another one.
+  function handleRelease(dropTarget) {
+    setLifted(null);
+    if (lifted && dropTarget) onDrop(lifted.item, lifted.drag, dropTarget);
+  }
+
   /** Returns the gesture that lifts `item`. `getDrag(event)` is a worklet that returns its `Drag`. */
   function createGesture(item, getDrag) {
     function handleLift(drag) {
@@ -100,15 +112,9 @@ export function useDragController({ columnKinds, columnWidth, onDrop }) {
       setLifted({ item, drag });
     }
 
-    function handleRelease(drag, dropTarget) {
-      setLifted(null);
-      if (dropTarget) onDrop(item, drag, dropTarget);
-    }
-
     return Gesture.Pan()
       .activateAfterLongPress(HOLD_DURATION_MS)
       .onStart((event) => {
-        if (session.get()) return;
         const drag = getDrag(event);
         const frames = {
           rootFrame: measure(rootRef),
@@ -129,7 +135,7 @@ export function useDragController({ columnKinds, columnWidth, onDrop }) {
       })
       .onEnd((event, isCompleted) => {
         if (session.get()?.handlerTag !== event.handlerTag) return;
-        scheduleOnRN(handleRelease, session.get().drag, isCompleted ? target.get() : null);
+        scheduleOnRN(handleRelease, isCompleted ? target.get() : null);
         session.set(null);
       });
   }
@@ -137,6 +143,7 @@ export function useDragController({ columnKinds, columnWidth, onDrop }) {
   return {
     lifted,
     createGesture,
+    cancelDrag,
     rootRef,
     stripRef,
     gridRef,

@@ -1,7 +1,7 @@
 import { groupItems, hasConflicts } from './assignments';
 import { getDurationMinutes, MINUTES_PER_DAY, overlapsDay } from './wallClock';
 
-export const NAME_COLUMN_WIDTH = 54;
+export const NAME_COLUMN_WIDTH = 62;
 const LEAVE_KEY = 'leave';
 
 /** A night shift belongs to the day on which it starts, and a longer booking to each of its days. */

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -46,16 +47,29 @@ function BlockText({ assignment, title, tone, width, height }) {
   const duration = formatMinuteCount(getDurationMinutes(assignment));
   const timeRange = formatTimeRange(assignment.start, assignment.end, timeZone);
   const isWide = width >= WIDE_BLOCK_WIDTH;
+  const isLarge = isWide && isTall;
   const narrowTime = `${formatTime(assignment.start, timeZone)}${duration.includes(' ') ? '\n' : ' · '}${duration}`;
   return (
-    <>
+    <View style={isLarge && styles.largeText}>
       <Row gap={3}>
         {status && !isTall && <Icon name={status.icon} size={12} tone={tone} />}
-        <AppText variant="caption" weight={700} tone={tone} style={styles.flexible} {...TEXT_PROPS}>
+        <AppText
+          variant={isLarge ? 'bodyStrong' : 'caption'}
+          weight={700}
+          tone={tone}
+          style={styles.flexible}
+          {...TEXT_PROPS}
+        >
           {shortenName(title, width / LETTER_WIDTH)}
         </AppText>
       </Row>
-      <AppText variant="captionSmall" weight={500} tone={tone} {...TEXT_PROPS} numberOfLines={isTall ? 2 : 1}>
+      <AppText
+        variant={isLarge ? 'label' : 'captionSmall'}
+        weight={500}
+        tone={tone}
+        {...TEXT_PROPS}
+        numberOfLines={isTall ? 2 : 1}
+      >
         {isWide ? `${timeRange} · ${duration}` : narrowTime}
       </AppText>
       {status && isTall && (
@@ -66,7 +80,7 @@ function BlockText({ assignment, title, tone, width, height }) {
           </AppText>
         </Row>
       )}
-    </>
+    </View>
   );
 }
 
@@ -83,6 +97,7 @@ export function AssignmentBlock({
   isMuted,
   isLifted,
   createGesture,
+  cancelDrag,
   onPress,
   onAdjust,
 }) {
@@ -111,6 +126,9 @@ export function AssignmentBlock({
     formatTimeRange(assignment.start, assignment.end, timeZone),
     getStatus(assignment)?.label,
   ];
+
+  // A gesture whose view unmounts never reports its end.
+  useEffect(() => (isLifted ? cancelDrag : undefined), [cancelDrag, isLifted]);
 
   function getDrag(event) {
     'worklet';
@@ -186,6 +204,7 @@ const useStyles = makeStyles((theme) => ({
     borderRadius: 2,
     opacity: 0.5,
   },
+  largeText: { paddingTop: 3, paddingLeft: 6 },
   status: { marginTop: 4 },
   flexible: { flexShrink: 1 },
 }));

@@ -61,6 +61,7 @@ export function DayGrid({
   const {
     lifted,
     scrollX,
+    scrollY,
     gridRef,
     verticalRef,
     horizontalRef,
@@ -78,10 +79,20 @@ export function DayGrid({
   function scrollToFirstShift() {
     if (hasScrolledRef.current) return;
     hasScrolledRef.current = true;
+    // The controller outlives the grid, so it may hold the offsets of another week's.
+    scrollX.set(0);
+    scrollY.set(0);
     verticalRef.current.scrollTo({
       y: getFirstMinute(columns, day, timeZone) * MINUTE_HEIGHT,
       animated: false,
     });
+  }
+
+  function keepColumnsInView(contentWidth) {
+    const maxOffset = Math.max(contentWidth - viewportWidth, 0);
+    if (scrollX.get() <= maxOffset) return;
+    scrollX.set(maxOffset);
+    horizontalRef.current.scrollTo({ x: maxOffset, animated: false });
   }
 
   return (
@@ -110,6 +121,7 @@ export function DayGrid({
               ref={horizontalRef}
               horizontal
               onScroll={handleHorizontalScroll}
+              onContentSizeChange={keepColumnsInView}
               scrollEventThrottle={16}
               showsHorizontalScrollIndicator={false}
               style={styles.columns}

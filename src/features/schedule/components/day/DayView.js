@@ -94,9 +94,10 @@ export function DayView({
   }
 
   const controller = useDragController({ columnKinds, columnWidth, onDrop: handleDrop });
-  const { rootRef, stripRef, lifted, createGesture } = controller;
+  const { rootRef, stripRef, lifted, createGesture, cancelDrag } = controller;
   const planningProps = canManage && {
     createGesture,
+    cancelDrag,
     onSlotPress: createAtMinute,
     onAdjust: adjustAssignment,
   };

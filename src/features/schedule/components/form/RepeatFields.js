@@ -1,10 +1,12 @@
 import { useWatch } from 'react-hook-form';
 
 import { Chip, DateField, FieldFrame, FormField, Row, ToggleRow } from '../../../../components';
-import { addDays, getWeekdayIndex, listDates } from '../../../../lib/dates';
+import { addDays, getWeekdayIndex, getWeekStart, listDates } from '../../../../lib/dates';
 
 const WEEKDAY_LABELS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 const MAX_REPEAT_DAYS = 366;
+/** This week and the next. */
+const SUGGESTED_DAY_COUNT = 14;
 
 const RepeatToggle = ({ value, onChange }) => (
   <ToggleRow
@@ -43,7 +45,6 @@ const validateWeekdays = (weekdays, { isRepeated }) =>
 
 function validateUntil(until, { isRepeated, date, weekdays }) {
   if (!isRepeated) return true;
-  if (!until) return 'Choose the last day.';
   if (until > addDays(date, MAX_REPEAT_DAYS)) return 'An assignment can repeat for a year at most.';
   const hasOccurrence = listDates(date, until).some((day) => weekdays.includes(getWeekdayIndex(day) + 1));
   return hasOccurrence || 'None of the chosen weekdays is between the first and the last day.';
@@ -55,9 +56,15 @@ export function RepeatFields({ form }) {
     name: ['isRepeated', 'date', 'endDate'],
   });
   if (endDate) return null;
+
+  function suggestUntil() {
+    const until = form.getValues('until');
+    if (!until || until < date) form.setValue('until', addDays(getWeekStart(date), SUGGESTED_DAY_COUNT - 1));
+  }
+
   return (
     <>
-      <FormField form={form} name="isRepeated" as={RepeatToggle} />
+      <FormField form={form} name="isRepeated" as={RepeatToggle} rules={{ onChange: suggestUntil }} />
       {isRepeated && (
         <>
           <FormField form={form} name="weekdays" as={WeekdayField} rules={{ validate: validateWeekdays }} />

@@ -11,6 +11,7 @@ import { describeEntry, ROW_HEIGHT, WeekBar } from './WeekBar';
 import { WeekCells } from './WeekCells';
 
 const MIN_LABEL_DAY_COUNT = 3;
+const NAME_STYLE = { marginTop: 2, lineHeight: 14, letterSpacing: -0.2 };
 
 /** Hatches the days from `firstDayIndex` on, and names the reason after the last of `bars` if there is room. */
 function UnavailableDays({ label, firstDayIndex, bars, dayWidth }) {
@@ -54,10 +55,19 @@ export const ResourceRow = memo(function ResourceRow({
     return `${resource.name}, ${formatLongDate(day.date)}: ${labels.join(', ') || 'Free'}`;
   }
 
+  // An asset's name needs a second line more than its icon needs the room.
+  const isAsset = resource.kind === 'asset';
   const leading = (
     <>
-      <ResourceAvatar resource={resource} />
-      <AppText variant="captionSmall" weight={500} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+      <ResourceAvatar resource={resource} size={isAsset ? 24 : 32} />
+      <AppText
+        variant="captionSmall"
+        weight={500}
+        align="center"
+        numberOfLines={isAsset ? 2 : 1}
+        maxFontSizeMultiplier={1}
+        style={NAME_STYLE}
+      >
         {resource.shortName}
       </AppText>
     </>

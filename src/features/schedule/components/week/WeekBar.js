@@ -10,6 +10,8 @@ const HORIZONTAL_INSET = 2;
 const LANE_GAP = 3;
 const LETTER_WIDTH = 8.6;
 const ABBREVIATION_LENGTH = 3;
+const MIN_LABEL_LENGTH = 9;
+const MIN_WIDTH_FOR_LEAVE_ICON = 88;
 
 /** Returns the `label`, `tone` and `icon` of an entry of `listDayEntries`, or of a bar. */
 export function describeEntry(
@@ -43,9 +45,10 @@ export function WeekBar({ bar, dayWidth, directory, projectId }) {
   const frame = getFrame(bar, dayWidth);
   const isSingleDay = bar.dayCount === 1;
   const hasText = !isSingleDay || !icon || (bar.laneIndex === undefined && !bar.leave);
+  const hasIcon = Boolean(icon) && (isSingleDay || !bar.leave || frame.width >= MIN_WIDTH_FOR_LEAVE_ICON);
   const text = isSingleDay
     ? [...label].slice(0, ABBREVIATION_LENGTH).join('').toUpperCase()
-    : shortenName(label, frame.width / LETTER_WIDTH);
+    : shortenName(label, Math.max(frame.width / LETTER_WIDTH, MIN_LABEL_LENGTH));
   return (
     <View
       style={[
@@ -56,7 +59,7 @@ export function WeekBar({ bar, dayWidth, directory, projectId }) {
         bar.hasConflict && { borderWidth: 1.5, borderColor: colors.graphic },
       ]}
     >
-      {icon && <Icon name={icon} size={14} tone={tone} />}
+      {hasIcon && <Icon name={icon} size={14} tone={tone} />}
       {hasText && (
         <AppText
           variant={isSingleDay ? 'captionSmall' : 'caption'}

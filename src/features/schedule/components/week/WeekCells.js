@@ -42,7 +42,7 @@ export function WeekCells({ days, height, leading, getLabel, renderCell, onDayPr
 
 const useStyles = makeStyles((theme) => ({
   row: { flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth, borderColor: theme.colorBorder },
-  leading: { width: NAME_COLUMN_WIDTH, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 2 },
+  leading: { width: NAME_COLUMN_WIDTH, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 1 },
   days: { flex: 1, flexDirection: 'row' },
   cell: {
     flex: 1,

@@ -16,10 +16,13 @@ import { WeekCells } from './WeekCells';
 const NOTES_ROW_HEIGHT = 48;
 const GROUP_TITLES = { member: 'People', asset: 'Assets' };
 
-/** Returns the list's items: each group's title, then its resources. */
+/** Returns the list's items: each group's title, then its resources, those with a plan in the week first. */
 function listRows(resources) {
+  const hasPlan = ({ assignments, leave }) => assignments.length + leave.length > 0;
   return Object.entries(GROUP_TITLES).flatMap(([kind, title]) => {
-    const group = resources.filter((resource) => resource.kind === kind);
+    const group = resources
+      .filter((resource) => resource.kind === kind)
+      .sort((first, second) => hasPlan(second) - hasPlan(first));
     return group.length > 0 ? [{ id: kind, groupTitle: title }, ...group] : [];
   });
 }
