@@ -9,6 +9,8 @@ const API_PORT = 8080;
 // Each branch requires its own modules, because react-native-share throws on import in a browser.
 function createServices() {
   if (Platform.OS === 'web') {
+    // A sheet that is sliding in from below would otherwise let the whole page scroll.
+    document.getElementById('root').style.overflow = 'clip';
     const apiUrl = localStorage.getItem('dev.apiUrl') ?? `http://${location.hostname}:${API_PORT}`;
     return require('./standIns/createBrowserServices').createBrowserServices(apiUrl);
   }

@@ -10,9 +10,17 @@ export function mergeItems(items, changedItems, deletedIds = []) {
   return [...itemsById.values()];
 }
 
-/** The list keeps its `syncedAt`, because its earlier pages are only as current as that. */
+/** Makes the next sync of `list` repeat the changes since `syncedAt`, if that is given and earlier. */
+export function rewindList(list, syncedAt) {
+  return Date.parse(syncedAt) < Date.parse(list.syncedAt) ? { ...list, syncedAt } : list;
+}
+
+/** The list is then only as current as the oldest of its pages. */
 export function appendPage(list, page) {
-  return { ...list, items: mergeItems(list.items, page.items), nextCursor: page.nextCursor };
+  return rewindList(
+    { ...list, items: mergeItems(list.items, page.items), nextCursor: page.nextCursor },
+    page.syncedAt,
+  );
 }
 
 async function fetchFromStart({ fetchPage, today, loadsAllPages }) {

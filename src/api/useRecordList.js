@@ -65,11 +65,6 @@ export function useRecordList({
       queryClient.setQueryData(listKey, (list) =>
         list?.nextCursor === cursor ? appendPage(list, page) : list,
       );
-      // A row of this page may have changed after the page was read and before the list's last sync.
-      queryClient.setQueryData(
-        listKey,
-        (list) => list && { ...list, syncedAt: getEarlier(list.syncedAt, page.syncedAt) },
-      );
     },
   });
 
@@ -89,5 +84,3 @@ export function useRecordList({
 
   return { ...query, items, hasMore: Boolean(nextCursor), loadMore, loadMoreError: nextPage.error };
 }
-
-const getEarlier = (first, second) => (Date.parse(second) < Date.parse(first) ? second : first);

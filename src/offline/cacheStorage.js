@@ -3,9 +3,11 @@ import debounce from 'lodash.debounce';
 
 const KEY_PREFIX = 'cache/1/';
 const WRITE_DELAY_MS = 300;
-// In characters. Android allows 2 MB per entry and 6 MB in all, and the queue needs room too.
-const MAX_ENTRY_LENGTH = 600_000;
-const MAX_TOTAL_LENGTH = 3_000_000;
+// Android allows 2 MB per entry and 6 MB in all, and the queue needs room too.
+const MAX_ENTRY_BYTES = 1_500_000;
+const MAX_TOTAL_BYTES = 4_000_000;
+
+const countBytes = (text) => new TextEncoder().encode(text).length;
 
 const isSearch = (queryKey) => queryKey.some((part) => typeof part?.search === 'string');
 
@@ -22,21 +24,21 @@ export function createCacheStorage(queryClient) {
     const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
     const stored = (await AsyncStorage.multiGet(keys)).map(([key, json]) => ({
       key,
-      length: json.length,
+      byteCount: countBytes(json),
       ...JSON.parse(json),
     }));
     stored.sort((first, second) => first.updatedAt - second.updatedAt);
-    for (const { key, length, queryKey, data, updatedAt } of stored) {
+    for (const { key, byteCount, queryKey, data, updatedAt } of stored) {
       queryClient.setQueryData(queryKey, data, { updatedAt });
-      entriesByKey.set(key, { length, content: getContent(data) });
+      entriesByKey.set(key, { byteCount, content: getContent(data) });
     }
   }
 
   async function evictOldest() {
-    let totalLength = [...entriesByKey.values()].reduce((sum, entry) => sum + entry.length, 0);
+    let totalBytes = [...entriesByKey.values()].reduce((sum, entry) => sum + entry.byteCount, 0);
     for (const [key, entry] of entriesByKey) {
-      if (totalLength <= MAX_TOTAL_LENGTH) return;
-      totalLength -= entry.length;
+      if (totalBytes <= MAX_TOTAL_BYTES) return;
+      totalBytes -= entry.byteCount;
       entriesByKey.delete(key);
       await AsyncStorage.removeItem(key);
     }
@@ -56,8 +58,8 @@ export function createCacheStorage(queryClient) {
     if (previous?.content === content) return;
     const json = JSON.stringify({ queryKey, data: state.data, updatedAt: state.dataUpdatedAt });
     // A list that has outgrown the limit keeps its earlier, shorter copy, which `since` brings up to date.
-    if (json.length > MAX_ENTRY_LENGTH) return;
-    entriesByKey.set(key, { length: json.length, content });
+    if (countBytes(json) > MAX_ENTRY_BYTES) return;
+    entriesByKey.set(key, { byteCount: countBytes(json), content });
     await Promise.all([evictOldest(), AsyncStorage.setItem(key, json)]);
   }
 

@@ -7,6 +7,8 @@
  * @property {object} [values] Absolute values, so applying a patch twice is harmless.
  * @property {object} [base] The record to start from in a list that does not hold it; `{}` for a new one.
  * @property {boolean} [isDeleted]
+ * @property {string} [syncedAt] How current the data was from which `values` were estimated. Once the
+ *   change is sent, lists sync again from there, so the server's values replace the estimate.
  */
 
 /** Returns `records` with `patches` applied in order. A record with an unsent patch has `isPendingSync`. */

@@ -25,6 +25,11 @@ export function selectRangeDate({ from, to }, date) {
   return from && from === to && date > from ? { from, to: date } : { from: date, to: date };
 }
 
+function clampDate(date, minDate, maxDate) {
+  if (date < minDate) return minDate;
+  return date > maxDate ? maxDate : date;
+}
+
 function Day({ date, from, to, isToday, isMuted, isDisabled, onPress }) {
   const styles = useStyles();
   const theme = useTheme();
@@ -67,7 +72,7 @@ function Day({ date, from, to, isToday, isMuted, isDisabled, onPress }) {
 export function RangeCalendar({ from, to = from, minDate, maxDate, mutedDates = [], onDatePress }) {
   const styles = useStyles();
   const today = useToday();
-  const [monthStart, setMonthStart] = useState(getMonthStart(from ?? today));
+  const [monthStart, setMonthStart] = useState(getMonthStart(from ?? clampDate(today, minDate, maxDate)));
   const monthEnd = getMonthEnd(monthStart);
   const weekStarts = listDates(getWeekStart(monthStart), monthEnd).filter((_, index) => index % 7 === 0);
   return (

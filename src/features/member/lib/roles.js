@@ -5,4 +5,6 @@ export const ROLE_BADGES = {
   admin: { label: 'Admin', tone: 'primary' },
 };
 
-export const getFirstName = (name) => name.trim().split(/\s+/)[0];
+const ERASED_MEMBER_NAME = 'Former member';
+
+export const getFirstName = (name) => (name === ERASED_MEMBER_NAME ? name : name.trim().split(/\s+/)[0]);
