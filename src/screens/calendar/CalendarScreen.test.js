@@ -10,8 +10,9 @@ const MORNING = { start: '2027-03-02T06:00:00Z', end: '2027-03-02T11:00:00Z' };
 const BLOCK_LABEL = 'Test Member, Riverside, 07:00–12:00';
 
 const omitModules = (...modules) => ALL_MODULES.filter((module) => !modules.includes(module));
-const pressText = async (text) => fireEvent.press((await screen.findAllByText(text)).at(-1));
-const pressLabel = async (label) => fireEvent.press((await screen.findAllByLabelText(label)).at(-1));
+const pressLast = (elements) => act(async () => fireEvent.press(elements.at(-1)));
+const pressText = async (text) => pressLast(await screen.findAllByText(text));
+const pressLabel = async (label) => pressLast(await screen.findAllByLabelText(label));
 
 /** Returns a phone whose member has `shift` on Riverside, with a free colleague and a truck in maintenance. */
 async function createPlanner(options) {

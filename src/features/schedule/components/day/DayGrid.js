@@ -116,7 +116,7 @@ export function DayGrid({
           showsVerticalScrollIndicator={false}
         >
           <View style={styles.hours}>
-            <HourLines />
+            <HourLines isToday={day.date === today} />
             <Animated.ScrollView
               ref={horizontalRef}
               horizontal

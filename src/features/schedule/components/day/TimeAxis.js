@@ -9,9 +9,13 @@ import { formatMinute, getMinuteOfDay } from '../../lib/wallClock';
 const HOURS = Array.from({ length: 25 }, (_, hour) => hour);
 const LABEL_HEIGHT = 20;
 
-/** The hour labels and lines behind the columns. */
-export function HourLines() {
+const useCurrentMinute = () => getMinuteOfDay(useNow(), useSession().timeZone);
+
+/** The hour labels and lines behind the columns. With `isToday`, the current time replaces a label near it. */
+export function HourLines({ isToday }) {
   const styles = useStyles();
+  const currentMinute = useCurrentMinute();
+  const isCovered = (hour) => isToday && Math.abs(hour * 60 - currentMinute) * MINUTE_HEIGHT < LABEL_HEIGHT;
   return HOURS.map((hour) => (
     <View key={hour} aria-hidden style={[styles.row, { top: hour * HOUR_HEIGHT - LABEL_HEIGHT / 2 }]}>
       <AppText
@@ -23,7 +27,7 @@ export function HourLines() {
         maxFontSizeMultiplier={1.1}
         style={styles.label}
       >
-        {formatMinute(hour * 60)}
+        {isCovered(hour) ? '' : formatMinute(hour * 60)}
       </AppText>
       <View style={styles.hourLine} />
     </View>
@@ -33,7 +37,7 @@ export function HourLines() {
 export function CurrentTimeLine() {
   const styles = useStyles();
   const color = useTheme().colorOnPrimary;
-  const minute = getMinuteOfDay(useNow(), useSession().timeZone);
+  const minute = useCurrentMinute();
   return (
     <View aria-hidden style={[styles.row, { top: minute * MINUTE_HEIGHT - LABEL_HEIGHT / 2 }]}>
       <View style={styles.currentTime}>
