@@ -3316,9 +3316,9 @@ components:
         id: {type: string, format: uuid}
         projectId: {type: string, format: uuid}
         title: {type: string}
-        assigneeId: {type: string, format: uuid, nullable: true}
+        assigneeId: {type: string, format: uuid, nullable: true, x-go-pointer-to: openapi_types.UUID}
         status: {$ref: '#/components/schemas/TaskStatus'}
-        dueDate: {$ref: '#/components/schemas/NullableDate'}
+        dueDate: {type: string, format: date, nullable: true, x-go-pointer-to: civil.Date}
         createdBy: {type: string, format: uuid}
         updatedAt: {type: string, format: date-time}
         overwroteEdit: {type: boolean}

@@ -30,6 +30,7 @@ func generateFiles() error {
 		return fmt.Errorf("validate merged contract: %w", err)
 	}
 	addBindingTags(contract)
+	applyPointerTypes(contract)
 	code, err := codegen.Generate(contract, codegen.Configuration{
 		PackageName:   "api",
 		Generate:      codegen.GenerateOptions{Models: true, GinServer: true, Strict: true},

@@ -8,7 +8,6 @@ import (
 	"shiftyard/server/api"
 	"shiftyard/server/internal/civil"
 	"shiftyard/server/internal/edit"
-	"shiftyard/server/internal/optional"
 )
 
 // TaskEntity names a task in the audit log, in live updates and in notifications.
@@ -50,9 +49,9 @@ func (t Task) toAPI() api.Task {
 		ID:         t.ID,
 		ProjectID:  t.ProjectID,
 		Title:      t.Title,
-		AssigneeID: optional.ToNullable(t.AssigneeID),
+		AssigneeID: t.AssigneeID,
 		Status:     t.Status,
-		DueDate:    optional.ToNullable(t.DueDate),
+		DueDate:    t.DueDate,
 		CreatedBy:  t.CreatedBy,
 		UpdatedAt:  t.UpdatedAt,
 	}

@@ -33,7 +33,7 @@ func TestOfflineCompletionAndLaterDueDateChangeBothHold(t *testing.T) {
 	merged := apitest.Decode[api.Task](sendOfflineEdit(company, task.ID, "09:00", "status", "todo", "done"))
 
 	assert.Equal(t, api.TaskStatusDone, merged.Status)
-	assert.Equal(t, "2027-03-05", merged.DueDate.MustGet().String())
+	assert.Equal(t, "2027-03-05", merged.DueDate.String())
 	assert.Nil(t, merged.OverwroteEdit)
 }
 
@@ -82,4 +82,15 @@ func TestReplayedCreateDoesNotRestoreADeletedTask(t *testing.T) {
 		RequireError(http.StatusConflict, "already_deleted")
 
 	assert.Zero(t, company.Server.CountRows("tasks"))
+}
+
+func TestSinceRepeatsTheProjectAfterACompletionWithoutEffect(t *testing.T) {
+	company := newCompany(t)
+	task := createAssignedTask(company)
+	sendManagerEdit(company, task.ID, apitest.JSON{"status": "done"})
+	before := listProjects(company.Employee, "")
+
+	sendOfflineEdit(company, task.ID, "09:00", "status", "todo", "done").RequireStatus(http.StatusOK)
+
+	assert.Len(t, listProjects(company.Employee, formatSince(before.SyncedAt)).Items, 1)
 }

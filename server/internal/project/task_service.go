@@ -31,7 +31,7 @@ func createTask(ctx context.Context, store *database.Store, body api.TaskCreate)
 		}
 		if replay != nil {
 			task = *replay
-			return nil
+			return markProjectChanged(tx, task.ProjectID)
 		}
 		if err := edit.RefuseDeleted(tx, "tasks", body.ID); err != nil {
 			return err
@@ -102,13 +102,13 @@ func updateTask(ctx context.Context, store *database.Store, id uuid.UUID, body a
 			return merge.NewConflictError(original.toAPI())
 		}
 		if merge.HasChanges() {
-			if err := saveTask(tx, merge, &task); err != nil {
-				return err
-			}
+			err = saveTask(tx, merge, &task)
+		} else {
+			err = markProjectChanged(tx, task.ProjectID)
 		}
 		response = task.toAPI()
 		response.OverwroteEdit = merge.OverwroteEdit()
-		return nil
+		return err
 	})
 	return response, err
 }
@@ -165,6 +165,16 @@ func deleteTask(ctx context.Context, store *database.Store, id uuid.UUID) error 
 func recordTaskChange(tx *gorm.DB, action string, taskID uuid.UUID) error {
 	database.AnnounceChange(tx, Entity)
 	return audit.Record(tx, action, TaskEntity, taskID)
+}
+
+// markProjectChanged is for a task write that had no effect. Its sender has cached an estimate of the
+// project's progress, which only a response to since can correct.
+func markProjectChanged(tx *gorm.DB, projectID uuid.UUID) error {
+	const query = `UPDATE projects SET changed_at = clock_timestamp() WHERE company_id = @company_id AND id = @id`
+	if err := database.Exec(tx, query, database.Args{"id": projectID}).Error; err != nil {
+		return fmt.Errorf("mark project %s as changed: %w", projectID, err)
+	}
+	return nil
 }
 
 func checkProjectAcceptsTasks(tx *gorm.DB, projectID uuid.UUID) error {

@@ -16,7 +16,7 @@ func TestEmployeeIsTheAssigneeOfTheirNewTask(t *testing.T) {
 
 	task := createTask(company.Employee, createProject(company, nil).ID, nil)
 
-	assert.Equal(t, company.Employee.MemberID, task.AssigneeID.MustGet())
+	assert.Equal(t, &company.Employee.MemberID, task.AssigneeID)
 }
 
 func TestEmployeeCannotAddATaskForSomeoneElse(t *testing.T) {
