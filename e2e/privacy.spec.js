@@ -35,7 +35,7 @@ test('check 12: an erased member shows as “Former member”, and the hours tot
   await openHoursPerPerson(device);
   await expect(device.getByRole('button', /^Marcus Reid/)).toContainText('8h 00m');
   await expect(device.getByText('11h 00m')).toBeVisible();
-  await device.tap('Back');
+  await device.tap(/^Back$/);
 
   await openPrivacy(device);
   await device.tap(/^Person:/);
@@ -43,7 +43,7 @@ test('check 12: an erased member shows as “Former member”, and the hours tot
   await device.tap(/^Erase person/);
   await device.tap('Erase for good');
   await expect(device.getByText('Person erased')).toBeVisible();
-  await device.tap('Back');
+  await device.tap(/^Back$/);
 
   await openHoursPerPerson(device);
   await expect(device.getByRole('button', /^Former member/)).toContainText('8h 00m');
