@@ -31,7 +31,7 @@ export function createChangeSender({ api, queryClient, changeStore, clock, creat
     // An answer can nest a record that it affected under that record's entity name.
     const patches = change.patches.map((patch) => {
       const saved = [savedValues, savedValues[patch.entity]].find((values) => values?.id === patch.id);
-      return saved ? { ...patch, values: saved } : patch;
+      return saved ? { ...patch, values: saved, syncedAt: undefined } : patch;
     });
     patches.forEach((patch) => writePatch(queryClient, patch));
     await changeStore.markSent({ ...change, patches });

@@ -1,5 +1,6 @@
 import { ApiError } from '../api/ApiError';
 import { matchEntities } from '../api/queryClient';
+import { getLatestSyncedAt } from '../api/recordCache';
 import { findNextChange } from './changeOrder';
 import { createChangeSender } from './changeSender';
 import { ChangeStatus, isWaiting } from './changeStatus';
@@ -32,6 +33,10 @@ export function createQueue({ api, queryClient, store, changeStore, clock, creat
     lastSequence = Math.floor(Math.max(lastSequence, changeStore.list().at(-1)?.sequence ?? 0)) + 1;
     const change = {
       ...request,
+      patches: request.patches.map((patch) => ({
+        ...patch,
+        syncedAt: getLatestSyncedAt(queryClient, patch.entity),
+      })),
       formatVersion: QUEUE_FORMAT_VERSION,
       id: createId(),
       sequence: lastSequence,

@@ -221,3 +221,21 @@ test('a change stored in format 1 is sent', async () => {
 
   expect(listSentTitles(phone)).toEqual(['A']);
 });
+
+test('a list that took an estimate from a change syncs again from before the estimate', async () => {
+  const phone = await createPhone();
+  const runtime = await queueOffline(phone, []);
+  const listKey = ['list', 'project', '/projects', {}];
+  const setSyncedAt = (syncedAt) =>
+    runtime.queryClient.setQueryData(listKey, { items: [{ id: 'p1' }], syncedAt });
+  setSyncedAt('2027-03-01T09:00:00Z');
+  await runtime.queue.submit({
+    ...buildTaskCreation('A'),
+    patches: [{ entity: 'project', id: 'p1', values: { progress: 50 } }],
+  });
+  setSyncedAt('2027-03-01T11:00:00Z');
+
+  await reconnect(phone, runtime);
+
+  expect(runtime.queryClient.getQueryData(listKey).syncedAt).toBe('2027-03-01T09:00:00Z');
+});
