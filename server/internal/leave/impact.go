@@ -38,12 +38,14 @@ func loadImpacts(tx *gorm.DB, requests []Request) (map[uuid.UUID]*api.LeaveImpac
 
 func addOthersAwayCounts(tx *gorm.DB, requestIDs []uuid.UUID, impacts map[uuid.UUID]*api.LeaveImpact) error {
 	const query = `
-		SELECT r.id AS request_id, count(DISTINCT other.member_id) AS member_count
+		SELECT r.id AS request_id, (
+			SELECT count(*) FROM (
+				SELECT DISTINCT member_id FROM leave_requests
+				WHERE company_id = @company_id AND status = 'approved'
+					AND end_date >= r.start_date AND start_date <= r.end_date AND member_id <> r.member_id
+			) away_members) AS member_count
 		FROM leave_requests r
-		JOIN leave_requests other ON other.company_id = @company_id AND other.status = 'approved'
-			AND other.end_date >= r.start_date AND other.start_date <= r.end_date AND other.member_id <> r.member_id
-		WHERE r.company_id = @company_id AND r.id IN @request_ids
-		GROUP BY r.id`
+		WHERE r.company_id = @company_id AND r.id IN @request_ids`
 	var rows []struct {
 		RequestID   uuid.UUID
 		MemberCount int

@@ -3,7 +3,6 @@ import { compareText } from '../../../lib/search';
 import { useSession } from '../../../runtime';
 import { BALANCE_ENTITIES, REQUEST_RESOURCE } from '../api/leaveResources';
 
-const APPROVAL_PAGE_SIZE = 200;
 const IMPACT_ENTITIES = [...BALANCE_ENTITIES, 'assignment'];
 
 const matchesFilter = (request, { memberId, status, from }) =>
@@ -31,11 +30,10 @@ export function useLeaveRequests(params, { loadsAllPages, isSoonestFirst } = {})
 /** @returns {{ data?: import('../api/leaveResources').LeaveRequest }} */
 export const useLeaveRequest = (id) => useRecord({ ...REQUEST_RESOURCE, id, dependsOn: IMPACT_ENTITIES });
 
-/** The oldest requests that the member may decide. Later ones move up as these are decided. */
+/** The first page of the requests that the member may decide. Later ones move up as these are decided. */
 export function useLeaveApprovals() {
   const query = useApiQuery({
     path: '/leave-approvals',
-    params: { limit: APPROVAL_PAGE_SIZE },
     entities: IMPACT_ENTITIES,
     isEnabled: useSession().canManage,
   });
