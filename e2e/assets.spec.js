@@ -34,8 +34,8 @@ test('an overdue service is flagged on Home until the asset is marked serviced',
 
   await expect(device.getByText('Service recorded')).toBeVisible();
   expect(await listAssets(admin)).toMatchObject([{ status: 'available', serviceState: 'ok' }]);
-  await device.tap('Back');
-  await device.tap('Back');
+  await device.tap(/^Back$/);
+  await device.tap(/^Back$/);
   await expect(device.getByText('All clear')).toBeVisible();
 });
 

@@ -76,7 +76,7 @@ test('check 7: an approved request lowers the balance and shows on the calendar'
   await expect(managerDevice.getByText('Nothing to approve')).toBeVisible();
   await expect(employeeDevice.getByText('Approved', { exact: true })).toBeVisible();
   await expect(employeeDevice.getByText('17 of 20 days left')).toBeVisible();
-  await employeeDevice.tap('Back');
+  await employeeDevice.tap(/^Back$/);
   await employeeDevice.openTab('Calendar');
   await employeeDevice.tap('Week', 'radio');
   await employeeDevice.tap(/go to a date/);
