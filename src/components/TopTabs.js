@@ -1,4 +1,5 @@
-import { ScrollView, View } from 'react-native';
+import { useRef } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { makeStyles, radius, SCREEN_MARGIN } from '../theme';
 import { AppText } from './AppText';
@@ -7,8 +8,18 @@ import { Touchable } from './Touchable';
 /** `options` are `{ value, label }`. For a screen's `header`. */
 export function TopTabs({ options, value, onChange }) {
   const styles = useStyles();
+  const scrollRef = useRef(null);
+  const windowWidth = useWindowDimensions().width;
+
+  // A screen that mounts a new bar for each tab would otherwise leave the selected one off screen.
+  function revealTab({ nativeEvent: { layout } }) {
+    if (layout.x + layout.width > windowWidth)
+      scrollRef.current.scrollTo({ x: layout.x - windowWidth / 2, animated: false });
+  }
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
@@ -23,6 +34,7 @@ export function TopTabs({ options, value, onChange }) {
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
+            onLayout={isSelected ? revealTab : undefined}
             style={styles.tab}
           >
             <AppText weight={isSelected ? 700 : 600} isSecondary={!isSelected}>

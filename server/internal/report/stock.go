@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm"
 
 	"shiftyard/server/api"
+	"shiftyard/server/internal/access"
 	"shiftyard/server/internal/database"
 )
 
@@ -53,7 +54,8 @@ type pastUnitCost struct {
 }
 
 // loadStockReport values the stock at the end of dates, and for the chart at the end of each
-// period, with the unit cost of that moment. It lists what was in stock at some time within dates.
+// period that has begun, with the unit cost of that moment. It lists what was in stock at some time
+// within dates.
 func loadStockReport(tx *gorm.DB, dates dateRange) (api.StockReport, error) {
 	report := api.StockReport{Rows: []api.StockReportRow{}}
 	if err := database.Raw(tx, stockQuery, dates.getArgs()).Scan(&report.Rows).Error; err != nil {
@@ -68,11 +70,14 @@ func loadStockReport(tx *gorm.DB, dates dateRange) (api.StockReport, error) {
 	if err != nil {
 		return report, err
 	}
+	today := access.FromTx(tx).Today()
 	for rowIndex := range report.Rows {
 		row := &report.Rows[rowIndex]
 		quantity := row.Quantity
 		for periodIndex, period := range slices.Backward(stockValue.periods) {
-			stockValue.addValue(periodIndex, quantity.Mul(findUnitCost(pastCosts[row.ID], row.UnitCost, period.getEnd())))
+			if !period.from.After(today) {
+				stockValue.addValue(periodIndex, quantity.Mul(findUnitCost(pastCosts[row.ID], row.UnitCost, period.getEnd())))
+			}
 			quantity = quantity.Sub(quantityChanges[materialPeriod{row.ID, periodIndex}])
 		}
 		row.UnitCost = findUnitCost(pastCosts[row.ID], row.UnitCost, dates.getEnd())

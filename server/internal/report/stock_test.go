@@ -66,3 +66,10 @@ func TestStockReportLeavesOutMaterialsAddedLater(t *testing.T) {
 
 	assert.Empty(t, f.getStock("from=2027-01-01&to=2027-01-31").Rows)
 }
+
+func TestStockChartIsEmptyForFuturePeriods(t *testing.T) {
+	f := newFixture(t)
+	f.addCement()
+
+	assert.Equal(t, []string{"50", "50", "0"}, getChartValues(f.getStock("from=2027-04-04&to=2027-04-06").Chart))
+}

@@ -18,7 +18,8 @@ import (
 // and no approved leave. member_days supplies the few assignments that need this check.
 const teamQuery = `
 	WITH days AS (
-		SELECT member_id, sum(worked_seconds) AS worked_seconds, sum(planned_seconds) FILTER (WHERE date <= @today) AS planned_seconds,
+		SELECT member_id, sum(worked_seconds) AS worked_seconds,
+			sum(planned_seconds) FILTER (WHERE date < @today OR worked_seconds > 0) AS planned_seconds,
 			sum(on_time_count) AS on_time_count, sum(late_count) AS late_count
 		FROM member_days WHERE company_id = @company_id AND date BETWEEN @from AND @to GROUP BY member_id
 	), missed AS (

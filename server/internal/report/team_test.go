@@ -40,8 +40,9 @@ func TestOverlappingShiftsArePlannedOnce(t *testing.T) {
 	assert.Equal(t, 8*hour, f.getTeam(march).Shifts.PlannedSeconds)
 }
 
-func TestFutureShiftIsNeitherPlannedNorMissed(t *testing.T) {
+func TestShiftsStillToWorkAreNeitherPlannedNorMissed(t *testing.T) {
 	f := newFixture(t)
+	f.addAssignment(f.Employee, nil, "2027-04-05 08:00", "2027-04-05 16:00")
 	f.addAssignment(f.Employee, nil, "2027-04-06 08:00", "2027-04-06 16:00")
 
 	assert.Equal(t, &api.ShiftStatistics{}, f.getTeam("from=2027-04-01&to=2027-04-30").Shifts)

@@ -8,7 +8,7 @@ import {
   sendLiveMessage,
   setOnline,
 } from '../../../test/renderApp';
-import { getMonthEnd, getMonthStart, toLocalDate } from '../../lib/dates';
+import { addDays, formatDateAs, getMonthEnd, getMonthStart, toLocalDate } from '../../lib/dates';
 
 const HOUR = 3600;
 const NO_FLAGS = { autoClosedCount: 0, unconfirmedCount: 0, offlineCount: 0, correctedCount: 0 };
@@ -97,6 +97,22 @@ test('a chosen period also applies to the next tab', async () => {
   await press('Stock', 'tab');
 
   await waitFor(() => expect(phone.api.listRequests('GET', '/reports/stock')[0].params).toEqual(expected));
+});
+
+test('two taps on the calendar choose a period', async () => {
+  const phone = await createManagerPhone();
+  const monthStart = getMonthStart(addDays(toLocalDate(Date.now(), phone.company.timeZone), -6));
+  const expected = { from: addDays(monthStart, 9), to: addDays(monthStart, 19) };
+  await renderApp(phone, 'Reports', { tab: 'stock' });
+
+  await press(/^Period/);
+  await press(formatDateAs(expected.from, 'dddd D MMMM YYYY'));
+  await press(formatDateAs(expected.to, 'dddd D MMMM YYYY'));
+  await press(/^Show 10–20/);
+
+  await waitFor(() =>
+    expect(phone.api.listRequests('GET', '/reports/stock').at(-1).params).toEqual(expected),
+  );
 });
 
 test('a clock-out elsewhere updates the hours', async () => {

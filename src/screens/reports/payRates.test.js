@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildRecord, createPhone, refuse, renderApp } from '../../../test/renderApp';
 
@@ -57,4 +57,26 @@ test('a future rate is not the current one', async () => {
   ]);
 
   expect(await screen.findByRole('button', { name: /€25.00/ })).toHaveTextContent(/Current/);
+});
+
+test('a corrected rate replaces the old one', async () => {
+  await openMember([{ hourlyCost: '52', validFrom: '2020-01-01' }]);
+  await press(/€52.00/);
+
+  fireEvent.changeText(await screen.findByLabelText(COST_LABEL), '25');
+  await press('Save');
+
+  expect(await screen.findByText('€25.00 an hour')).toBeOnTheScreen();
+  expect(screen.queryByText('€52.00 an hour')).toBeNull();
+});
+
+test('a rate is deleted only after a confirmation', async () => {
+  const phone = await openMember([{ hourlyCost: '25', validFrom: '2020-01-01' }]);
+  await press(/€25.00/);
+
+  await press('Delete rate');
+  expect(phone.api.listRequests('DELETE')).toEqual([]);
+  await press('Delete');
+
+  await waitFor(() => expect(phone.api.listRequests('DELETE')).toHaveLength(1));
 });

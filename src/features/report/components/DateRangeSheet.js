@@ -2,10 +2,11 @@ import { useState } from 'react';
 
 import {
   ActionButton,
-  FilterChips,
+  Chip,
   InlineBanner,
   ModalSheet,
   RangeCalendar,
+  Row,
   selectRangeDate,
 } from '../../../components';
 import { countDaysBetween } from '../../../lib/dates';
@@ -19,7 +20,6 @@ export function DateRangeSheet({ range, onChange, ...sheetProps }) {
   // A tap after a one-day range would extend it, so the draft starts empty.
   const [draft, setDraft] = useState(null);
   const shownRange = draft ?? range;
-  const presets = listPresets(today).map((preset) => ({ label: preset.label, value: preset.range }));
   const isTooLong = isRangeTooLong(shownRange);
 
   function applyRange(selectedRange) {
@@ -38,11 +38,16 @@ export function DateRangeSheet({ range, onChange, ...sheetProps }) {
           : formatCount(countDaysBetween(shownRange.from, shownRange.to) + 1, 'day')
       }
     >
-      <FilterChips
-        options={presets}
-        value={presets.find(({ value }) => isSameRange(value, shownRange))?.value}
-        onChange={applyRange}
-      />
+      <Row wraps gap={8}>
+        {listPresets(today).map((preset) => (
+          <Chip
+            key={preset.label}
+            label={preset.label}
+            isSelected={isSameRange(preset.range, shownRange)}
+            onPress={() => applyRange(preset.range)}
+          />
+        ))}
+      </Row>
       <RangeCalendar {...shownRange} onDatePress={(date) => setDraft(selectRangeDate(draft ?? {}, date))} />
       {isTooLong && <InlineBanner tone="danger" title="A report covers at most 3 years" />}
       <ActionButton

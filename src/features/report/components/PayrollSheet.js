@@ -13,7 +13,7 @@ export function PayrollSheet({ range, report, ...sheetProps }) {
       icon="document-text"
       title="Payroll timesheet"
       subtitle={formatRange(range, useToday())}
-      text="One row for each work session, with its site, clock-in, clock-out and hours. Auto-closed, offline and corrected sessions are marked."
+      text="One row for each work session, with its site, start, end and hours. Auto-closed, offline and corrected sessions are marked."
       confirmLabel="Share timesheet"
       onConfirm={() => shareCsv('timesheet', range)}
     >

@@ -31,7 +31,7 @@ export function ReportSummary({ label, total, chart, range, onRangePress }) {
 }
 
 const useStyles = makeStyles((theme) => ({
-  card: { gap: 4 },
+  card: { gap: 8 },
   total: { flexShrink: 1 },
   rangeButton: {
     minHeight: TOUCH_TARGET_SIZE,
