@@ -3528,7 +3528,7 @@ components:
       type: object
       required: [plannedSeconds, onTimeCount, lateCount, missedShiftCount]
       properties:
-        plannedSeconds: {type: integer, description: 'Up to and including today'}
+        plannedSeconds: {type: integer, description: 'Past days, and today once it has worked hours'}
         onTimeCount: {type: integer}
         lateCount: {type: integer}
         onTimePercent: {type: integer, description: 'Absent without a clock-in for a shift'}

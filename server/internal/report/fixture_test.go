@@ -52,12 +52,10 @@ func (f fixture) addOpenSession(member *apitest.Client, start string) {
 }
 
 // addAssignment stores an assignment; projectID is nil for a plain shift.
-func (f fixture) addAssignment(member *apitest.Client, projectID *uuid.UUID, start, end string) uuid.UUID {
-	id := uuid.New()
+func (f fixture) addAssignment(member *apitest.Client, projectID *uuid.UUID, start, end string) {
 	f.Server.Exec(`
 		INSERT INTO assignments (company_id, id, member_id, project_id, starts_at, ends_at, updated_at) VALUES (?, ?, ?, ?, ?, ?, now())`,
-		f.ID, id, member.MemberID, projectID, apitest.ParseTime(start), apitest.ParseTime(end))
-	return id
+		f.ID, uuid.New(), member.MemberID, projectID, apitest.ParseTime(start), apitest.ParseTime(end))
 }
 
 // create posts body as the admin, and returns the new record's ID.

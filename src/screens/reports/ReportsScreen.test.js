@@ -8,7 +8,14 @@ import {
   sendLiveMessage,
   setOnline,
 } from '../../../test/renderApp';
-import { addDays, formatDateAs, getMonthEnd, getMonthStart, toLocalDate } from '../../lib/dates';
+import {
+  addDays,
+  formatDateAs,
+  getMonthEnd,
+  getMonthStart,
+  getWeekStart,
+  toLocalDate,
+} from '../../lib/dates';
 
 const HOUR = 3600;
 const NO_FLAGS = { autoClosedCount: 0, unconfirmedCount: 0, offlineCount: 0, correctedCount: 0 };
@@ -76,6 +83,18 @@ test('flagged sessions are marked on the person’s row', async () => {
 
   expect(await screen.findByText('2 offline')).toBeOnTheScreen();
   expect(screen.getByText('1 corrected')).toBeOnTheScreen();
+});
+
+test('a person’s row opens their timesheet at yesterday’s week', async () => {
+  const phone = await createManagerPhone({ modules: ['reports', 'attendance'] });
+  const expectedFrom = getWeekStart(addDays(toLocalDate(Date.now(), phone.company.timeZone), -1));
+  await renderApp(phone, 'Reports');
+
+  fireEvent.press(await screen.findByText('Marcus Reid'));
+
+  await waitFor(() =>
+    expect(phone.api.listRequests('GET', '/attendance/timesheet')[0].params.from).toBe(expectedFrom),
+  );
 });
 
 test('unconfirmed hours have a warning', async () => {
