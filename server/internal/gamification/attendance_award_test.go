@@ -24,10 +24,10 @@ func (f fixture) addShifts(days ...int) {
 	}
 }
 
-// workShifts clocks the employee in at clockInTime, and out at 16:00, on each of days.
-func (f fixture) workShifts(clockInTime string, days ...int) {
+// workShifts clocks the employee in at 08:00, and out at 16:00, on each of days.
+func (f fixture) workShifts(days ...int) {
 	for _, day := range days {
-		f.ScanAt(formatMarchTime(day, clockInTime), formatMarchTime(day, "16:00"))
+		f.ScanAt(formatMarchTime(day, "08:00"), formatMarchTime(day, "16:00"))
 	}
 }
 
@@ -77,7 +77,7 @@ func TestTwoShiftsOnOneDayEarnOneAward(t *testing.T) {
 func TestSummaryNamesTheAwardsOfTheLatestClockIn(t *testing.T) {
 	f := newFixture(t)
 	f.addShifts(1, 2)
-	f.workShifts("08:00", 1)
+	f.workShifts(1)
 
 	clockIn := f.ScanAt("2027-03-02 07:58")
 
@@ -91,7 +91,7 @@ func TestEveryFifthOnTimeDayEarnsAStreakAward(t *testing.T) {
 	days := []int{1, 2, 3, 4, 5, 8, 9, 10, 11, 12, 15}
 	f.addShifts(days...)
 
-	f.workShifts("08:00", days...)
+	f.workShifts(days...)
 
 	summary := getSummary(f.Employee)
 	assert.Equal(t, 11*5+2*20, summary.Points)
@@ -102,7 +102,7 @@ func TestMissedShiftRestartsTheStreak(t *testing.T) {
 	f := newFixture(t)
 	f.addShifts(1, 2, 3, 4, 5, 8)
 
-	f.workShifts("08:00", 1, 2, 4, 5, 8)
+	f.workShifts(1, 2, 4, 5, 8)
 
 	summary := getSummary(f.Employee)
 	assert.Equal(t, 5*5, summary.Points)
@@ -112,7 +112,7 @@ func TestMissedShiftRestartsTheStreak(t *testing.T) {
 func TestLateClockInEndsTheStreakAtOnce(t *testing.T) {
 	f := newFixture(t)
 	f.addShifts(1, 2)
-	f.workShifts("08:00", 1)
+	f.workShifts(1)
 
 	f.ScanAt("2027-03-02 08:30")
 
@@ -122,7 +122,7 @@ func TestLateClockInEndsTheStreakAtOnce(t *testing.T) {
 func TestShiftWithoutAClockInEndsTheStreakOnlyAfterItsDay(t *testing.T) {
 	f := newFixture(t)
 	f.addShifts(1, 2)
-	f.workShifts("08:00", 1)
+	f.workShifts(1)
 
 	f.SetTime("2027-03-02 23:59")
 	assert.Equal(t, 1, getSummary(f.Employee).Streak.DayCount)
@@ -134,7 +134,7 @@ func TestShiftWithoutAClockInEndsTheStreakOnlyAfterItsDay(t *testing.T) {
 func TestLeaveThatIsApprovedAfterwardsRestoresTheStreak(t *testing.T) {
 	f := newFixture(t)
 	f.addShifts(1, 2, 3, 4, 5, 8)
-	f.workShifts("08:00", 1, 2, 4, 5, 8)
+	f.workShifts(1, 2, 4, 5, 8)
 
 	f.approveSickLeave("2027-03-03")
 
@@ -146,7 +146,7 @@ func TestHolidayDoesNotBreakTheStreak(t *testing.T) {
 	f.Admin.Post("/holidays", apitest.JSON{"date": "2027-03-02", "name": "Founders’ Day"}).RequireStatus(http.StatusCreated)
 	f.addShifts(1, 2, 3)
 
-	f.workShifts("08:00", 1, 3)
+	f.workShifts(1, 3)
 
 	assert.Equal(t, 2, getSummary(f.Employee).Streak.DayCount)
 }
@@ -154,7 +154,7 @@ func TestHolidayDoesNotBreakTheStreak(t *testing.T) {
 func TestLateOfflineScanCompletesAStreak(t *testing.T) {
 	f := newFixture(t)
 	f.addShifts(1, 2, 3, 4, 5)
-	f.workShifts("08:00", 1, 3, 4, 5)
+	f.workShifts(1, 3, 4, 5)
 
 	f.UploadScan("2027-03-02 07:59").RequireStatus(http.StatusOK)
 
@@ -177,7 +177,7 @@ func TestDeletedShiftRevokesItsAward(t *testing.T) {
 	shift := apitest.Decode[api.Assignment](f.Manager.Post("/assignments", apitest.JSON{
 		"memberId": f.Employee.MemberID, "start": apitest.ParseTime("2027-03-01 08:00"), "end": apitest.ParseTime("2027-03-01 16:00"),
 	}))
-	f.workShifts("08:00", 1)
+	f.workShifts(1)
 
 	f.Manager.Delete("/assignments/" + shift.ID.String()).RequireStatus(http.StatusNoContent)
 

@@ -37,8 +37,8 @@ func createAssignedTask(company *apitest.Company) api.Task {
 	return createTask(company.Manager, createProject(company, nil).ID, apitest.JSON{"assigneeId": company.Employee.MemberID})
 }
 
-func createCustomer(company *apitest.Company, name string) api.Customer {
-	return apitest.Decode[api.Customer](company.Manager.Post("/customers", apitest.JSON{"name": name, "stage": "active"}))
+func createCustomer(company *apitest.Company) api.Customer {
+	return apitest.Decode[api.Customer](company.Manager.Post("/customers", apitest.JSON{"name": "Harbour Homes", "stage": "active"}))
 }
 
 func getProjectPath(id uuid.UUID) string { return "/projects/" + id.String() }

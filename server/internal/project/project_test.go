@@ -77,7 +77,7 @@ func TestDeadlineCannotMoveBeforeTheStoredStartDate(t *testing.T) {
 
 func TestProjectCannotReferToCustomerOfAnotherCompany(t *testing.T) {
 	company := newCompany(t)
-	otherCustomer := createCustomer(company.Server.NewCompany(), "Harbour Homes")
+	otherCustomer := createCustomer(company.Server.NewCompany())
 
 	company.Manager.Post("/projects", apitest.JSON{"name": "Riverside", "customerId": otherCustomer.ID}).
 		RequireError(http.StatusUnprocessableEntity, "invalid_reference")
@@ -160,7 +160,7 @@ func TestProjectPagesAreOrderedByDeadlineWithUndatedLast(t *testing.T) {
 
 func TestProjectsAreFilteredByCustomer(t *testing.T) {
 	company := newCompany(t)
-	customer := createCustomer(company, "Harbour Homes")
+	customer := createCustomer(company)
 	createProject(company, apitest.JSON{"name": "Linked", "customerId": customer.ID})
 	createProject(company, apitest.JSON{"name": "Unlinked"})
 
@@ -196,7 +196,7 @@ func TestSinceReportsNewProgress(t *testing.T) {
 
 func TestSinceReportsARenamedCustomer(t *testing.T) {
 	company := newCompany(t)
-	customer := createCustomer(company, "Harbour Homes")
+	customer := createCustomer(company)
 	createProject(company, apitest.JSON{"customerId": customer.ID})
 	before := listProjects(company.Manager, "")
 
@@ -209,7 +209,7 @@ func TestSinceReportsARenamedCustomer(t *testing.T) {
 
 func TestCustomerNameIsHiddenWhileCRMIsOff(t *testing.T) {
 	company := newCompany(t)
-	created := createProject(company, apitest.JSON{"customerId": createCustomer(company, "Harbour Homes").ID})
+	created := createProject(company, apitest.JSON{"customerId": createCustomer(company).ID})
 
 	company.DisableModules(api.ModuleCrm)
 
