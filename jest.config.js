@@ -14,7 +14,7 @@ const createProject = (platform) => ({
   },
   // These packages ship ES modules only, so they join the preset's list of those to transform.
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(@gorhom/bottom-sheet|immer|react-redux|gifted-charts-core|'),
+    pattern.replace('(?!(', '(?!(@gorhom/bottom-sheet|immer|react-redux|'),
   ),
 });
 
