@@ -6,7 +6,7 @@ const MINUTE_MS = 60_000;
 
 const inMinutes = (minuteCount) => new Date(Date.now() + minuteCount * MINUTE_MS).toISOString();
 const buildOpenSession = (values) =>
-  buildRecord('WorkSession', { startedAt: inMinutes(-90), autoCloseAt: inMinutes(600), ...values });
+  buildRecord('WorkSession', { startedAt: inMinutes(-91), autoCloseAt: inMinutes(600), ...values });
 
 async function renderHome(attendance, role = 'employee') {
   const phone = await createPhone({ role, modules: ['attendance'] });
