@@ -46,7 +46,7 @@ const historyQuery = `
 		FROM assignments a
 		LEFT JOIN projects p ON p.company_id = @company_id AND p.id = a.project_id AND @has_projects
 		WHERE a.company_id = @company_id AND a.member_id = @member_id AND a.starts_at < @horizon
-			AND a.ends_at > coalesce((SELECT ended_at FROM previous), '-infinity')
+			AND a.ends_at > coalesce((SELECT ended_at FROM previous), '-infinity') AND a.ends_at <= @latest_end
 			AND (@has_resources OR a.starts_at IN (SELECT shift_starts_at FROM sessions))
 	)
 	SELECT json_build_object(
@@ -64,6 +64,7 @@ func loadHistory(tx *gorm.DB, memberID uuid.UUID, from time.Time) (history, erro
 		"member_id":     memberID,
 		"from":          from,
 		"horizon":       actor.Now.Add(shiftHorizon),
+		"latest_end":    actor.Now.Add(shiftHorizon + maxAssignmentDuration),
 		"has_projects":  actor.HasModule(api.ModuleProjects),
 		"has_resources": actor.HasModule(api.ModuleResources),
 	}).Scan(&historyJSON).Error

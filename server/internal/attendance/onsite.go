@@ -42,7 +42,7 @@ const presenceQuery = `
 		ON w.company_id = @company_id AND w.member_id = m.id AND w.ended_at IS NULL AND w.auto_close_at > @now
 	LEFT JOIN LATERAL (
 		SELECT starts_at, ends_at, project_id FROM assignments
-		WHERE @has_resources AND company_id = @company_id AND member_id = m.id AND ends_at > @now
+		WHERE @has_resources AND company_id = @company_id AND member_id = m.id AND ends_at > @now AND ends_at <= @latest_end
 			AND (starts_at <= @now OR (w.id IS NOT NULL AND starts_at <= @early_arrival_end))
 		ORDER BY starts_at > @now, project_id IS NULL, starts_at DESC, id LIMIT 1
 	) a ON true
@@ -62,6 +62,7 @@ func loadOnSite(tx *gorm.DB) (api.OnSite, error) {
 	err := database.Raw(tx, presenceQuery, database.Args{
 		"now":               actor.Now,
 		"early_arrival_end": actor.Now.Add(maxEarlyArrival),
+		"latest_end":        actor.Now.Add(maxEarlyArrival + maxAssignmentDuration),
 		"today":             actor.Today(),
 		"is_morning":        actor.Now.Before(actor.Today().At(12, 0, actor.Company.Location)),
 		"has_resources":     actor.HasModule(api.ModuleResources),

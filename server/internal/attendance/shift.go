@@ -10,6 +10,9 @@ const (
 	maxEarlyArrival = 60 * time.Minute
 	maxLateArrival  = 5 * time.Minute
 
+	// maxAssignmentDuration, which the table enforces, gives index scans an upper bound on ends_at.
+	maxAssignmentDuration = 744 * time.Hour
+
 	maxNightShiftDuration = 16 * time.Hour
 	// maxNightShiftDelay is how long after 23:59 a night shift may start.
 	maxNightShiftDelay = time.Hour

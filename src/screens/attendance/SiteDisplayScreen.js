@@ -22,7 +22,7 @@ export function SiteDisplayScreen() {
       <SiteCodeView {...display} closeLabel="Stop site display" onClose={() => stopSheet.open()} />
       <ConfirmSheet
         {...stopSheet.props}
-        icon="tablet-portrait"
+        icon="tv"
         title="Stop showing this code?"
         subtitle={display.site.name}
         text="No one can clock in at this display until an admin signs in and sets it up again."

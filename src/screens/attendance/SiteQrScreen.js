@@ -53,7 +53,7 @@ export function SiteQrScreen({ navigation, route }) {
         action={
           <IconButton
             variant="hero"
-            icon="tablet-portrait-outline"
+            icon="tv-outline"
             label="Use this device as the site display"
             onPress={() => displaySheet.open()}
           />
@@ -61,7 +61,7 @@ export function SiteQrScreen({ navigation, route }) {
       />
       <ConfirmSheet
         {...displaySheet.props}
-        icon="tablet-portrait"
+        icon="tv"
         title="Use this device as the site display?"
         subtitle={site.name}
         text="You’ll be signed out here, so you can leave it at the gate. It shows only this code, also without signal and after a restart."

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText, DateTile, Icon, Row, Stack, ToneBadge, Touchable } from '../../../components';
 import { formatDateAs } from '../../../lib/dates';
@@ -25,7 +25,7 @@ export function WorkSessionRow({ session, siteName, onPress }) {
             <ToneBadge tone="success" label="Clocked in" />
           )}
         </Row>
-        <Row wraps gap={0} style={styles.captions}>
+        <View style={styles.captions}>
           {caption !== '' && (
             <AppText variant="caption" isSecondary>
               {caption}
@@ -39,7 +39,7 @@ export function WorkSessionRow({ session, siteName, onPress }) {
               </AppText>
             </Row>
           ))}
-        </Row>
+        </View>
       </Stack>
     </Touchable>
   );
@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     paddingVertical: 10,
   },
-  captions: { columnGap: 6 },
+  captions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });

@@ -89,6 +89,7 @@ export function Viewfinder({
             icon="flashlight"
             size={64}
             variant={isTorchOn ? 'primary' : 'muted'}
+            style={!isTorchOn && styles.torchOff}
             onPress={() => setIsTorchOn(!isTorchOn)}
           />
           <AppText variant="label" aria-hidden>
@@ -108,5 +109,6 @@ const useStyles = makeStyles((theme) => ({
   middle: { flexDirection: 'row', pointerEvents: 'none' },
   side: { flex: 1, backgroundColor: theme.colorScrim },
   bottom: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, backgroundColor: theme.colorScrim },
+  torchOff: { backgroundColor: theme.colorSurfaceRaised },
   torch: { flexGrow: 1, justifyContent: 'center', paddingVertical: 12 },
 }));
