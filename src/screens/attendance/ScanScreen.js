@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useSheet } from '../../components';
+import { showToast, useSheet } from '../../components';
 import { ScanForecast, ScanProblemSheet, useScan } from '../../features/attendance';
 import { CodeScanner } from '../../features/camera';
 import { openTab } from '../../navigation/openTab';
@@ -14,10 +14,19 @@ export function ScanScreen({ navigation }) {
   const [statusAtScan, setStatusAtScan] = useState(null);
   const isSaving = statusAtScan !== null;
 
+  // The user can close the screen while a scan is being saved. Its outcome must still reach them.
   function showProblem(problem) {
     haptics.signalError();
+    if (problem.error && !navigation.isFocused())
+      showToast('Your scan wasn’t recorded. Please scan again.', { icon: 'alert-circle' });
     problemSheet.open(problem);
     setStatusAtScan(null);
+  }
+
+  function showConfirmation(event) {
+    haptics.signalSuccess();
+    if (navigation.isFocused()) navigation.replace('ScanConfirmation', { event });
+    else navigation.navigate('ScanConfirmation', { event });
   }
 
   async function handleCode(payload) {
@@ -25,11 +34,10 @@ export function ScanScreen({ navigation }) {
     haptics.signalImpact();
     try {
       const event = await submitScan(payload);
-      if (event.isDuplicateScan) return showProblem({ repeatedEvent: event });
-      haptics.signalSuccess();
-      return navigation.replace('ScanConfirmation', { event });
+      if (event.isDuplicateScan) showProblem({ repeatedEvent: event });
+      else showConfirmation(event);
     } catch (error) {
-      return showProblem({ error });
+      showProblem({ error });
     }
   }
 
@@ -40,7 +48,7 @@ export function ScanScreen({ navigation }) {
         heading={isSaving ? 'Got it' : 'Point at the site code'}
         hint={isSaving ? 'Saving your scan…' : 'Hold it inside the frame'}
         permissionTitle="Allow the camera to clock in"
-        permissionText="Shiftyard uses the camera only to read the site code."
+        permissionText="Shiftyard uses the camera to read the site code."
         isPaused={isSaving || problemSheet.isVisible}
         hasError={problemSheet.isVisible && Boolean(problemSheet.value.error)}
         footer={<ScanForecast status={statusAtScan ?? status} />}

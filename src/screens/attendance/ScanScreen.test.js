@@ -166,6 +166,35 @@ test('a queued scan whose code expires during the upload is sent again', async (
   expect(listScans(phone)[1].body).toEqual(listScans(phone)[0].body);
 });
 
+test('the scanner names the shift that a clock-in is for', async () => {
+  const phone = await createScanningPhone();
+  const [startsAt, endsAt] = [-1, 1].map((hourCount) =>
+    new Date(Date.now() + hourCount * HOUR_MS).toISOString(),
+  );
+  phone.api.on('GET /home', { attendance: { shifts: [{ startsAt, endsAt, projectName: 'Mill Lane' }] } });
+
+  await openScanner(phone);
+
+  expect(screen.getByText(/^Mill Lane until/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['a confirmation', answerClockIn, 'You’re clocked in'],
+  ['a refusal', () => refuse(422, 'expired'), 'Your scan wasn’t recorded. Please scan again.'],
+])('%s is shown also if the scanner was closed while saving', async (_, answer, expectedText) => {
+  const phone = await createScanningPhone();
+  let releaseAnswer;
+  const released = new Promise((resolve) => (releaseAnswer = resolve));
+  phone.api.on('POST /attendance/scan', (request) => released.then(() => answer(request)));
+  await openScanner(phone);
+  await showCode(await getCode(phone));
+  fireEvent.press(screen.getByLabelText('Close'));
+
+  await act(async () => releaseAnswer());
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
 test('the torch switches on', async () => {
   await openScanner(await createScanningPhone());
 

@@ -76,11 +76,11 @@ function getScanLabel({ isKnown, isClockedIn }) {
   return isClockedIn ? 'Scan to clock out' : 'Scan to clock in';
 }
 
-function StatusLine({ icon, children }) {
+function StatusLine({ icon, numberOfLines, children }) {
   return (
     <Row gap={6}>
       <Icon name={icon} size={16} color={useTheme().colorOnHero} />
-      <HeroText variant="label" numberOfLines={2} style={styles.shrinking}>
+      <HeroText variant="label" numberOfLines={numberOfLines} style={styles.shrinking}>
         {children}
       </HeroText>
     </Row>
@@ -114,7 +114,9 @@ export function ClockHero({ home }) {
           style={styles.status}
         >
           <Stack gap={2}>
-            <StatusLine icon={isRunning ? 'location' : 'time'}>{getHeadline(status, getSiteName)}</StatusLine>
+            <StatusLine icon={isRunning ? 'location' : 'time'} numberOfLines={isCompact ? 1 : 2}>
+              {getHeadline(status, getSiteName)}
+            </StatusLine>
             {isRunning ? (
               <Stopwatch startedAt={status.session.startedAt} variant={timeVariant} />
             ) : (
