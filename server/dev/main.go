@@ -11,9 +11,11 @@ import (
 	"os"
 	"os/signal"
 	"syscall"
+	"time"
 
 	"shiftyard/server/dev/demo"
 	"shiftyard/server/dev/standin"
+	"shiftyard/server/internal/access"
 	"shiftyard/server/internal/application"
 	"shiftyard/server/internal/httpserver"
 )
@@ -23,14 +25,20 @@ const maxConnections = 10
 func main() {
 	accountsPath := flag.String("accounts", "../dev/demo-accounts.json", "path of the demo company's accounts")
 	shouldReset := flag.Bool("reset", false, "drop the database first")
+	var startTime time.Time
+	flag.TextVar(&startTime, "start-time", time.Time{}, "RFC 3339 time at which the clock starts, instead of the system time")
 	flag.Parse()
-	if err := runServer(*accountsPath, *shouldReset); err != nil {
+	clock := standin.ReadClock
+	if !startTime.IsZero() {
+		clock = standin.NewShiftedClock(startTime)
+	}
+	if err := runServer(*accountsPath, *shouldReset, clock); err != nil {
 		fmt.Fprintln(os.Stderr, err)
 		os.Exit(1)
 	}
 }
 
-func runServer(accountsPath string, shouldReset bool) error {
+func runServer(accountsPath string, shouldReset bool, clock access.Clock) error {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
 	if err := errors.Join(prepareDatabase(ctx, shouldReset), checkRedis(ctx)); err != nil {
@@ -45,7 +53,7 @@ func runServer(accountsPath string, shouldReset bool) error {
 		JWTSecret:              standin.JWTSecret,
 		DataEncryptionKey:      []byte(standin.DataEncryptionKey),
 		Middleware:             newMiddleware(mailbox, pushRecorder),
-		Clock:                  standin.ReadClock,
+		Clock:                  clock,
 		MailSender:             mailbox,
 		NewPushGateway:         pushRecorder.NewGateway,
 		Logger:                 slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),

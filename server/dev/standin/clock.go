@@ -16,6 +16,12 @@ func WithClockOffset(ctx context.Context, offset time.Duration) context.Context 
 // data can be written in the past, and parallel end-to-end tests can each move their own time.
 func ReadClock(ctx context.Context) time.Time { return time.Now().Add(GetClockOffset(ctx)) }
 
+// NewShiftedClock returns a clock like ReadClock that runs on from startTime.
+func NewShiftedClock(startTime time.Time) func(context.Context) time.Time {
+	shift := time.Until(startTime)
+	return func(ctx context.Context) time.Time { return ReadClock(ctx).Add(shift) }
+}
+
 // GetClockOffset returns the offset that WithClockOffset stored, or 0.
 func GetClockOffset(ctx context.Context) time.Duration {
 	offset, _ := ctx.Value(clockOffsetKey{}).(time.Duration)
