@@ -11,6 +11,8 @@ const fixedColors = {
   colorScrim: 'rgba(13, 16, 22, 0.56)',
   colorWhite: '#FFFFFF',
   colorInk: '#151A24',
+  colorSkyline: '#C23A00',
+  colorSkylineWindow: '#FFE2C4',
 };
 
 export const lightColors = {

@@ -2,12 +2,9 @@ import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { useTheme } from '../../../theme';
 
-const BUILDING_COLOR = '#C23A00';
-const WINDOW_COLOR = '#FFE2C4';
-
 /** A crane before a skyline, for the hero gradient. It fills its parent. */
 export function SiteIllustration() {
-  const { colorInk, colorWhite } = useTheme();
+  const { colorInk, colorWhite, colorSkyline, colorSkylineWindow } = useTheme();
   return (
     <Svg width="100%" height="100%" viewBox="0 0 390 200">
       <G fill={colorWhite}>
@@ -15,17 +12,13 @@ export function SiteIllustration() {
         <Circle cx="250" cy="150" r="102" opacity="0.12" />
         <Circle cx="250" cy="150" r="64" opacity="0.2" />
       </G>
-      <G fill={BUILDING_COLOR} opacity="0.3">
+      <G fill={colorSkyline} opacity="0.3">
         <Path d="M0 156h22v44H0zM70 122h38v78H70zM160 148h30v52h-30zM272 160h62v40h-62zM364 108h26v92h-26z" />
       </G>
-      <Path
-        d="M24 140h57v60H24zM102 116h57v84h-57zM330 130h60v70h-60z"
-        fill={BUILDING_COLOR}
-        opacity="0.55"
-      />
+      <Path d="M24 140h57v60H24zM102 116h57v84h-57zM330 130h60v70h-60z" fill={colorSkyline} opacity="0.55" />
       <Path
         d="M34 150h7v8h-7zM34 166h7v8h-7zM34 182h7v8h-7zM49 150h7v8h-7zM49 166h7v8h-7zM49 182h7v8h-7zM64 150h7v8h-7zM64 166h7v8h-7zM64 182h7v8h-7zM112 128h7v8h-7zM112 144h7v8h-7zM112 160h7v8h-7zM112 176h7v8h-7zM127 128h7v8h-7zM127 144h7v8h-7zM127 160h7v8h-7zM127 176h7v8h-7zM142 128h7v8h-7zM142 144h7v8h-7zM142 160h7v8h-7zM142 176h7v8h-7zM340 140h7v8h-7zM340 156h7v8h-7zM340 172h7v8h-7zM355 140h7v8h-7zM355 156h7v8h-7zM355 172h7v8h-7zM370 140h7v8h-7zM370 156h7v8h-7zM370 172h7v8h-7z"
-        fill={WINDOW_COLOR}
+        fill={colorSkylineWindow}
         opacity="0.85"
       />
       <G fill="none" stroke={colorInk} strokeWidth="2" strokeLinejoin="round" strokeLinecap="round">
@@ -42,7 +35,7 @@ export function SiteIllustration() {
         <Rect x="286" y="52" width="16" height="15" rx="3" />
         <Rect x="220" y="51" width="12" height="6" rx="2" />
       </G>
-      <Rect x="289" y="56" width="6" height="6" rx="1" fill={WINDOW_COLOR} />
+      <Rect x="289" y="56" width="6" height="6" rx="1" fill={colorSkylineWindow} />
       <Rect x="200" y="102" width="52" height="9" rx="2" fill={colorWhite} />
     </Svg>
   );
