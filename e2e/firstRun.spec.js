@@ -17,13 +17,13 @@ test('check 1: a new company starts with every module and empty lists', async ({
   await expect(phone.getByRole('radio', 'Week')).toBeVisible();
 
   const emptyTextsByEntry = {
-    Customers: /^No customers yet/,
-    Leave: /^No leave/,
-    Assets: /^No assets yet/,
-    'Materials & stock': /^No materials yet/,
-    Timesheet: /^No /,
-    Reports: /^No /,
-    Leaderboard: /^No /,
+    Customers: 'No customers yet — add one',
+    Leave: 'Nothing here yet',
+    Assets: 'No assets yet — add one',
+    'Materials & stock': 'No materials yet — add one',
+    Timesheet: 'No sessions in this week',
+    Reports: 'No hours in this period',
+    Leaderboard: /^No points/,
   };
   for (const [entry, emptyText] of Object.entries(emptyTextsByEntry)) {
     await phone.openFromMore(entry);
