@@ -2433,9 +2433,9 @@ components:
       properties:
         id: {type: string, format: uuid}
         name: {type: string}
-        phone: {type: string, nullable: true}
-        email: {type: string, nullable: true}
-        address: {type: string, nullable: true}
+        phone: {type: string, nullable: true, x-go-pointer-to: string}
+        email: {type: string, nullable: true, x-go-pointer-to: string}
+        address: {type: string, nullable: true, x-go-pointer-to: string}
         stage: {$ref: '#/components/schemas/CustomerStage'}
         lastInteraction: {$ref: '#/components/schemas/LastInteraction'}
         updatedAt: {type: string, format: date-time}
@@ -3407,7 +3407,12 @@ components:
       description: Only a member with a flagged work session has `flags`
       required: [id, name, durationSeconds, unconfirmedSeconds]
       properties:
-        id: {type: string, format: uuid, nullable: true, description: Null for Unassigned}
+        id:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null for Unassigned
+          x-go-pointer-to: openapi_types.UUID
         name: {type: string}
         durationSeconds: {type: integer}
         unconfirmedSeconds: {type: integer}

@@ -205,9 +205,9 @@ components:
       properties:
         id: { type: string, format: uuid }
         name: { type: string }
-        phone: { type: string, nullable: true }
-        email: { type: string, nullable: true }
-        address: { type: string, nullable: true }
+        phone: { type: string, nullable: true, x-go-pointer-to: string }
+        email: { type: string, nullable: true, x-go-pointer-to: string }
+        address: { type: string, nullable: true, x-go-pointer-to: string }
         stage: { $ref: '#/components/schemas/CustomerStage' }
         lastInteraction: { $ref: '#/components/schemas/LastInteraction' }
         updatedAt: { type: string, format: date-time }

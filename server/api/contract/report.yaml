@@ -199,7 +199,12 @@ components:
       description: Only a member with a flagged work session has `flags`
       required: [id, name, durationSeconds, unconfirmedSeconds]
       properties:
-        id: { type: string, format: uuid, nullable: true, description: Null for Unassigned }
+        id:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null for Unassigned
+          x-go-pointer-to: openapi_types.UUID
         name: { type: string }
         durationSeconds: { type: integer }
         unconfirmedSeconds: { type: integer }

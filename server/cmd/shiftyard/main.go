@@ -7,6 +7,7 @@ import (
 	"log/slog"
 	"os"
 	"os/signal"
+	"runtime/debug"
 	"syscall"
 	"time"
 
@@ -19,7 +20,14 @@ import (
 	"shiftyard/server/internal/push"
 )
 
+// defaultGCPercent applies unless GOGC is set. The live heap is small, so at Go's default of 100 a
+// busy server collects many times a second.
+const defaultGCPercent = 400
+
 func main() {
+	if os.Getenv("GOGC") == "" {
+		debug.SetGCPercent(defaultGCPercent)
+	}
 	logger := slog.New(slog.NewJSONHandler(os.Stdout, nil))
 	if err := runServer(logger); err != nil {
 		logger.Error("server failed", "error", err)

@@ -34,26 +34,29 @@ type presence struct {
 // A shift that has not begun counts only for someone who has arrived early, and approved leave
 // excuses an absence. Of two current shifts, the one that gets the hours in reports is shown.
 const presenceQuery = `
+	WITH open_sessions AS (
+		SELECT member_id, site_id, started_at FROM work_sessions
+		WHERE company_id = @company_id AND ended_at IS NULL AND auto_close_at > @now
+	), current_shifts AS (
+		SELECT DISTINCT ON (member_id) member_id, starts_at, ends_at, project_id FROM assignments
+		WHERE @has_resources AND company_id = @company_id AND ends_at > @now AND ends_at <= @latest_end
+			AND starts_at <= @early_arrival_end AND (starts_at <= @now OR member_id IN (SELECT member_id FROM open_sessions))
+		ORDER BY member_id, starts_at > @now, project_id IS NULL, starts_at DESC, id
+	)
 	SELECT m.id AS member_id, w.site_id, w.started_at AS clocked_in_at,
 		a.starts_at AS shift_starts_at, a.ends_at AS shift_ends_at,
 		coalesce(p.id, s.id) AS group_id, coalesce(p.name, s.name) AS group_name
-	FROM members m
-	LEFT JOIN work_sessions w
-		ON w.company_id = @company_id AND w.member_id = m.id AND w.ended_at IS NULL AND w.auto_close_at > @now
-	LEFT JOIN LATERAL (
-		SELECT starts_at, ends_at, project_id FROM assignments
-		WHERE @has_resources AND company_id = @company_id AND member_id = m.id AND ends_at > @now AND ends_at <= @latest_end
-			AND (starts_at <= @now OR (w.id IS NOT NULL AND starts_at <= @early_arrival_end))
-		ORDER BY starts_at > @now, project_id IS NULL, starts_at DESC, id LIMIT 1
-	) a ON true
+	FROM open_sessions w
+	FULL JOIN current_shifts a ON a.member_id = w.member_id
+	JOIN members m ON m.company_id = @company_id AND m.id = coalesce(w.member_id, a.member_id)
 	LEFT JOIN projects p ON p.company_id = @company_id AND p.id = a.project_id AND @has_projects
 	LEFT JOIN sites s ON s.company_id = @company_id AND s.id = w.site_id
-	WHERE m.company_id = @company_id AND m.active AND (w.id IS NOT NULL OR (a.starts_at IS NOT NULL AND NOT EXISTS (
+	WHERE m.active AND (w.member_id IS NOT NULL OR NOT EXISTS (
 		SELECT FROM leave_requests l
 		WHERE @has_leave AND l.company_id = @company_id AND l.member_id = m.id AND l.status = 'approved'
 			AND l.start_date <= @today AND l.end_date >= @today
 			AND NOT (l.starts_at_noon AND l.start_date = @today AND @is_morning)
-			AND NOT (l.ends_at_noon AND l.end_date = @today AND NOT @is_morning))))
+			AND NOT (l.ends_at_noon AND l.end_date = @today AND NOT @is_morning)))
 	ORDER BY w.started_at DESC NULLS FIRST, m.name, m.id`
 
 func loadOnSite(tx *gorm.DB) (api.OnSite, error) {

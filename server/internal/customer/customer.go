@@ -56,9 +56,9 @@ func (c Customer) toAPI() api.Customer {
 	response := api.Customer{
 		ID:        c.ID,
 		Name:      c.Name,
-		Phone:     optional.ToNullable(c.Phone),
-		Email:     optional.ToNullable(c.Email),
-		Address:   optional.ToNullable(c.Address),
+		Phone:     c.Phone,
+		Email:     c.Email,
+		Address:   c.Address,
 		Stage:     c.Stage,
 		UpdatedAt: c.UpdatedAt,
 	}

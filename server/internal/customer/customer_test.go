@@ -48,8 +48,8 @@ func TestNewCustomerIsATrimmedLead(t *testing.T) {
 	stored := getCustomer(company, created.ID)
 	assert.Equal(t, "Harbour Homes", stored.Name)
 	assert.Equal(t, api.CustomerStageLead, stored.Stage)
-	assert.True(t, stored.Phone.IsNull())
-	assert.Equal(t, "office@harbour.example", stored.Email.MustGet())
+	assert.Nil(t, stored.Phone)
+	assert.Equal(t, "office@harbour.example", *stored.Email)
 }
 
 func TestInvalidCustomerIsRefusedByField(t *testing.T) {
@@ -95,7 +95,7 @@ func TestOfflineEditOfAnotherFieldAlsoApplies(t *testing.T) {
 	}))
 
 	assert.Equal(t, api.CustomerStageActive, updated.Stage)
-	assert.Equal(t, "020 7946 0321", updated.Phone.MustGet())
+	assert.Equal(t, "020 7946 0321", *updated.Phone)
 }
 
 func TestEarlierOfflineEditOfTheSameFieldLoses(t *testing.T) {

@@ -10,8 +10,9 @@ import (
 	"strings"
 	"time"
 
-	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
+	"github.com/klauspost/compress/gzhttp"
+	"github.com/klauspost/compress/gzip"
 
 	"shiftyard/server/api"
 	"shiftyard/server/internal/access"
@@ -62,7 +63,6 @@ func NewRouter(options RouterOptions) (http.Handler, error) {
 	router.GET(webSocketPath, gin.WrapH(options.WebSocket))
 
 	operations := router.Group("",
-		gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minCompressedBytes)),
 		gin.CustomRecoveryWithWriter(nil, respondWithPanic),
 		setResponseHeaders(options.Clock),
 		enforceRules(rules, options.Authority),
@@ -76,7 +76,16 @@ func NewRouter(options RouterOptions) (http.Handler, error) {
 	api.RegisterHandlersWithOptions(operations, handler, api.GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) { respondWithBindingError(c, err) },
 	})
-	return router, nil
+	return compressResponses(router)
+}
+
+func compressResponses(handler http.Handler) (http.Handler, error) {
+	wrapHandler, err := gzhttp.NewWrapper(
+		gzhttp.CompressionLevel(gzip.BestSpeed), gzhttp.MinSize(minCompressedBytes), gzhttp.EnableZstd(false))
+	if err != nil {
+		return nil, fmt.Errorf("configure response compression: %w", err)
+	}
+	return wrapHandler(handler), nil
 }
 
 // logRequests logs the route's pattern, never its query string or body.

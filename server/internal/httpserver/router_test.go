@@ -1,11 +1,16 @@
 package httpserver_test
 
 import (
+	"compress/gzip"
+	"encoding/json"
 	"net/http"
+	"net/http/httptest"
+	"strings"
 	"testing"
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"shiftyard/server/api"
 	"shiftyard/server/internal/accesstoken"
@@ -45,4 +50,26 @@ func TestHealthReportsTheServerClock(t *testing.T) {
 	health := apitest.Decode[api.Health](server.NewClient("").Get("/healthz"))
 
 	assert.Equal(t, server.Now(), health.ServerTime)
+}
+
+func TestLargeResponseIsCompressed(t *testing.T) {
+	t.Parallel()
+	const customerCount = 20
+	server := apitest.NewServer(t)
+	admin := server.NewCompany().Admin
+	for range customerCount {
+		admin.Post("/customers", map[string]any{"name": strings.Repeat("a", 100)})
+	}
+	request := httptest.NewRequestWithContext(t.Context(), http.MethodGet, "/customers", nil)
+	request.Header.Set("Authorization", "Bearer "+admin.GetAccessToken())
+	request.Header.Set("Accept-Encoding", "gzip")
+	recorder := httptest.NewRecorder()
+
+	server.Handler.ServeHTTP(recorder, request)
+
+	reader, err := gzip.NewReader(recorder.Body)
+	require.NoError(t, err)
+	var customers api.CustomerList
+	require.NoError(t, json.NewDecoder(reader).Decode(&customers))
+	assert.Len(t, customers.Items, customerCount)
 }

@@ -33,7 +33,7 @@ func TestPersonAtAFirmBecomesItsContact(t *testing.T) {
 
 	customer := findCustomer(t, company, "harbour homes")
 	contacts := apitest.Decode[api.ContactList](company.Manager.Get("/contacts?customerId=" + customer.ID.String())).Items
-	assert.Equal(t, "grace@harbour.example", customer.Email.MustGet())
+	assert.Equal(t, "grace@harbour.example", *customer.Email)
 	require.Len(t, contacts, 1)
 	assert.Equal(t, "Grace Whitfield", contacts[0].Name)
 }
@@ -45,8 +45,8 @@ func TestPersonWithoutAFirmBecomesTheCustomer(t *testing.T) {
 		"Ms,Helen,Marsh,,,12 Oakfield Road,Croydon,,07700900418\n")
 
 	customer := findCustomer(t, company, "helen marsh")
-	assert.Equal(t, "07700900418", customer.Phone.MustGet())
-	assert.Equal(t, "12 Oakfield Road, Croydon", customer.Address.MustGet())
+	assert.Equal(t, "07700900418", *customer.Phone)
+	assert.Equal(t, "12 Oakfield Road, Croydon", *customer.Address)
 	assert.Equal(t, api.CustomerStageLead, customer.Stage)
 }
 

@@ -5,7 +5,6 @@ import (
 	"strconv"
 
 	"github.com/google/uuid"
-	"github.com/oapi-codegen/nullable"
 	"gorm.io/gorm"
 
 	"shiftyard/server/api"
@@ -102,12 +101,10 @@ func loadHoursRows(tx *gorm.DB, query string, args database.Args) ([]api.HoursRo
 	defer cursor.Close()
 	rows := []api.HoursRow{}
 	for cursor.Next() {
-		var id uuid.UUID
 		var row api.HoursRow
-		if err := cursor.Scan(&id, &row.Name, &row.DurationSeconds, &row.UnconfirmedSeconds); err != nil {
+		if err := cursor.Scan(&row.ID, &row.Name, &row.DurationSeconds, &row.UnconfirmedSeconds); err != nil {
 			return nil, err
 		}
-		row.ID.Set(id)
 		rows = append(rows, row)
 	}
 	return rows, cursor.Err()
@@ -131,7 +128,7 @@ func addFlagCounts(tx *gorm.DB, dates dateRange, report *api.HoursReport) error 
 		report.Flags.CorrectedCount += member.CorrectedCount
 	}
 	for index, row := range report.Rows {
-		report.Rows[index].Flags = flagsByMember[row.ID.MustGet()]
+		report.Rows[index].Flags = flagsByMember[*row.ID]
 	}
 	return nil
 }
@@ -149,10 +146,7 @@ func countOpenSessions(tx *gorm.DB, dates dateRange) (sessionCount int, err erro
 
 // addUnassignedRow appends the part of the totals that the project rows of report leave over.
 func addUnassignedRow(report *api.HoursReport) {
-	unassigned := api.HoursRow{
-		ID: nullable.NewNullNullable[uuid.UUID](), Name: unassignedName,
-		DurationSeconds: report.TotalSeconds, UnconfirmedSeconds: report.UnconfirmedSeconds,
-	}
+	unassigned := api.HoursRow{Name: unassignedName, DurationSeconds: report.TotalSeconds, UnconfirmedSeconds: report.UnconfirmedSeconds}
 	for _, row := range report.Rows {
 		unassigned.DurationSeconds -= row.DurationSeconds
 		unassigned.UnconfirmedSeconds -= row.UnconfirmedSeconds
@@ -174,7 +168,7 @@ func writeMemberHours(file *csvFile, report api.HoursReport) {
 		flags := optional.GetOrDefault(row.Flags, api.SessionFlagCounts{})
 		file.addRow(formatText(row.Name), file.formatHours(row.DurationSeconds), formatMinutes(row.DurationSeconds),
 			file.formatHours(row.UnconfirmedSeconds), strconv.Itoa(flags.AutoClosedCount), strconv.Itoa(flags.OfflineCount),
-			strconv.Itoa(flags.CorrectedCount), row.ID.MustGet().String())
+			strconv.Itoa(flags.CorrectedCount), row.ID.String())
 	}
 }
 

@@ -170,7 +170,7 @@ func (s *scenario) checkReports(rt *rapid.T) {
 func (s *scenario) getSecondsByID(query string) (secondsByID map[uuid.UUID]int, sum int) {
 	secondsByID = map[uuid.UUID]int{}
 	for _, row := range s.getHours(query).Rows {
-		secondsByID[optional.GetOrDefault(optional.FromNullable(row.ID), uuid.Nil)] = row.DurationSeconds
+		secondsByID[optional.GetOrDefault(row.ID, uuid.Nil)] = row.DurationSeconds
 		sum += row.DurationSeconds
 	}
 	return secondsByID, sum
