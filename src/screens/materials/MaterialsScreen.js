@@ -55,7 +55,7 @@ export function MaterialsScreen({ navigation }) {
     <StateView
       icon="cube"
       title="No materials yet — add one"
-      text="Track what is in stock, what each project uses and what runs low."
+      text="Track what is in stock, what gets used and what runs low."
       action={{ label: 'Create first material', icon: 'add', onPress: openForm }}
       secondaryAction={{ label: 'Import from a spreadsheet', onPress: openImport }}
     />

@@ -9,6 +9,7 @@ import {
   Screen,
   ScreenScroll,
   showToast,
+  StateView,
   SubmitButton,
 } from '../../components';
 import {
@@ -18,11 +19,13 @@ import {
   usePointRules,
   useSavePointRules,
 } from '../../features/gamification';
+import { useSession } from '../../runtime';
 
 const mapValues = (object, convert) =>
   Object.fromEntries(Object.entries(object).map(([field, value]) => [field, convert(value)]));
 
 export function PointRulesScreen({ screenProps }) {
+  const { hasModule } = useSession();
   const rules = usePointRules();
   const saveRules = useSavePointRules();
   const storedValues = useMemo(() => rules.data && mapValues(rules.data, String), [rules.data]);
@@ -33,6 +36,19 @@ export function PointRulesScreen({ screenProps }) {
     const savedRules = await saveRules(mapValues(values, Number));
     form.reset(mapValues(savedRules, String), { keepDirtyValues: false });
     showToast('Points saved');
+  }
+
+  const reasons = Object.values(POINT_REASONS).filter((reason) => reason.requiredModules.every(hasModule));
+  if (reasons.length === 0) {
+    return (
+      <Screen {...screenProps}>
+        <StateView
+          icon="trophy"
+          title="Nothing earns points yet"
+          text="Switch on Projects, or both Attendance and Resource planning."
+        />
+      </Screen>
+    );
   }
 
   const saveButton = rules.data && (
@@ -47,7 +63,7 @@ export function PointRulesScreen({ screenProps }) {
               New values apply from now on. Points already earned stay as they are.
             </AppText>
             <RowGroup dividerInset={16}>
-              {Object.values(POINT_REASONS).map((reason) => (
+              {reasons.map((reason) => (
                 <FormField
                   key={reason.ruleField}
                   form={form}

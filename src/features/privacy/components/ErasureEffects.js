@@ -6,7 +6,7 @@ const EFFECTS = [
   {
     icon: 'checkmark-circle',
     tone: 'success',
-    text: 'Hours, leave days and quantities stay in the reports.',
+    text: 'Hours, days and quantities stay in every total.',
   },
 ];
 

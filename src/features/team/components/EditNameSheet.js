@@ -14,7 +14,7 @@ export function EditNameSheet(sheetProps) {
       {...sheetProps}
       icon="person"
       title="Your name"
-      subtitle="Your colleagues see it on shifts and tasks."
+      subtitle="Your colleagues see it throughout the app."
       form={form}
       onSubmit={({ name }) => updateOwnName(name)}
     >

@@ -4,9 +4,9 @@ import { ROLE_BADGES } from '../../member';
 const ROLE_OPTIONS = Object.entries(ROLE_BADGES).map(([value, { label }]) => ({ value, label }));
 
 const ROLE_HINTS = {
-  employee: 'Clocks in, works on tasks and asks for leave.',
-  manager: 'Also plans work, approves leave and reads reports.',
-  admin: 'Also manages people, modules, sites and privacy.',
+  employee: 'Sees and records their own work.',
+  manager: 'Also plans, approves and edits the team’s work.',
+  admin: 'Also manages people, settings and privacy.',
 };
 
 export function RoleField({ value, onChange, error, isOnBackground }) {
