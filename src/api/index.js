@@ -1,4 +1,5 @@
 export { ApiError, getErrorMessage } from './ApiError';
+export { PreloadContext } from './PreloadContext';
 export { useApiMutation } from './useApiMutation';
 export { useApiQuery } from './useApiQuery';
 export { useLiveMessage } from './useLiveMessage';

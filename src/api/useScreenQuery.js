@@ -1,9 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
+import { use } from 'react';
 
 import { useIsScreenFocused } from '../lib/useIsScreenFocused';
+import { PreloadContext } from './PreloadContext';
 
 /** The polling interval that meets the rule that others' changes appear within 10 s. */
 export const POLL_INTERVAL_MS = 5000;
+
+// A live update invalidates a query at once, regardless of staleTime.
+const PRELOAD_OPTIONS = { refetchInterval: false, staleTime: 15 * 60 * 1000 };
 
 /**
  * Runs a query only while its screen is visible, and returns the state that `Screen`, `QueryContent`
@@ -19,6 +24,7 @@ export function useScreenQuery({ queryKey, queryFn, meta, pollInterval, isEnable
     refetchInterval: pollInterval,
     subscribed: useIsScreenFocused(),
     ...options,
+    ...(use(PreloadContext) && PRELOAD_OPTIONS),
   });
   return { queryKey, data: query.data, error: query.error, refresh: query.refetch };
 }

@@ -1,5 +1,6 @@
 export { AssetCard } from './components/AssetCard';
 export { AssetField } from './components/AssetField';
+export { AssetPreloader } from './components/AssetPreloader';
 export { AssetStatusRow } from './components/AssetStatusRow';
 export { AssetSummary } from './components/AssetSummary';
 export { AssetTile } from './components/AssetTile';

@@ -7,6 +7,7 @@ export { ScanHeadline } from './components/ScanHeadline';
 export { ScanProblemSheet } from './components/ScanProblemSheet';
 export { ScanResultRecorder } from './components/ScanResultRecorder';
 export { TimesheetLink } from './components/TimesheetLink';
+export { TimesheetPreloader } from './components/TimesheetPreloader';
 export { WaitingScans } from './components/WaitingScans';
 export { WeekCard } from './components/WeekCard';
 export { WorkSessionRow } from './components/WorkSessionRow';

@@ -8,6 +8,7 @@ export { CustomerRow } from './components/CustomerRow';
 export { CustomerSummary } from './components/CustomerSummary';
 export { InteractionEvent } from './components/InteractionEvent';
 export { InteractionSheet } from './components/InteractionSheet';
+export { ProjectCustomerPreloader } from './components/ProjectCustomerPreloader';
 export { StageChips } from './components/StageChips';
 export { useCustomer, useCustomers } from './hooks/useCustomers';
 export { useInteractions } from './hooks/useInteractions';

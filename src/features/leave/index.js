@@ -4,6 +4,7 @@ export { DecisionButtons } from './components/DecisionButtons';
 export { DecisionSheet } from './components/DecisionSheet';
 export { DraftSummary } from './components/DraftSummary';
 export { HolidaysSection } from './components/HolidaysSection';
+export { LeavePreloader } from './components/LeavePreloader';
 export { MemberLeaveSection } from './components/MemberLeaveSection';
 export { OfflineDecisionBanner } from './components/OfflineDecisionBanner';
 export { OwnLeaveList } from './components/OwnLeaveList';

@@ -8,6 +8,7 @@ export { ProjectMenu } from './components/ProjectMenu';
 export { ProjectStatusField } from './components/ProjectStatusField';
 export { ProjectSummary } from './components/ProjectSummary';
 export { ProjectTaskList } from './components/ProjectTaskList';
+export { TaskPreloader } from './components/TaskPreloader';
 export { TaskSheet } from './components/TaskSheet';
 export { useProjectActions } from './hooks/useProjectActions';
 export { useProject, useProjects, useProjectsById } from './hooks/useProjects';

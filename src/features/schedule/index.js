@@ -1,11 +1,13 @@
 export { AgendaView } from './components/AgendaView';
 export { AssetBookings } from './components/AssetBookings';
 export { CalendarBar } from './components/CalendarBar';
+export { CalendarPreloader } from './components/CalendarPreloader';
 export { DayView } from './components/day/DayView';
 export { DayNotesBar, DayNotesSheet } from './components/DayNotes';
 export { AssignmentSheet } from './components/form/AssignmentSheet';
 export { ProjectFilterBanner, ProjectFilterButton } from './components/ProjectFilter';
 export { ProjectResourceCards } from './components/ProjectResourceCards';
+export { ProjectResourcePreloader } from './components/ProjectResourcePreloader';
 export { ShiftSheet } from './components/ShiftSheet';
 export { TodayShifts } from './components/TodayShifts';
 export { WeekView } from './components/week/WeekView';

@@ -1,3 +1,4 @@
+import { AssetPreloader } from '../../features/asset';
 import { MANAGER_ROLES } from '../../runtime';
 import { AssetDetailScreen } from './AssetDetailScreen';
 import { AssetFormScreen } from './AssetFormScreen';
@@ -46,4 +47,5 @@ export const assetsArea = {
         },
     },
   ],
+  sections: [{ slot: 'preload', key: 'assets', order: 50, modules, Component: AssetPreloader }],
 };

@@ -1,4 +1,10 @@
-import { ClockHero, OnSiteCard, ScanResultRecorder, TimesheetLink } from '../../features/attendance';
+import {
+  ClockHero,
+  OnSiteCard,
+  ScanResultRecorder,
+  TimesheetLink,
+  TimesheetPreloader,
+} from '../../features/attendance';
 import { getRequestTile, getUnconfirmedTile } from '../../features/correction';
 import { ADMIN_ROLES, MANAGER_ROLES } from '../../runtime';
 import { OnSiteNowScreen } from './OnSiteNowScreen';
@@ -51,5 +57,6 @@ export const attendanceArea = {
     { ...forManagers, slot: 'home', key: 'onSite', order: 40, Component: OnSiteCard },
     { ...forManagers, slot: 'member', key: 'timesheet', order: 30, Component: TimesheetLink },
     { ...forEveryone, slot: 'root', key: 'scanResults', order: 20, Component: ScanResultRecorder },
+    { ...forEveryone, slot: 'preload', key: 'timesheet', order: 10, Component: TimesheetPreloader },
   ],
 };

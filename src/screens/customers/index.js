@@ -1,3 +1,4 @@
+import { ProjectCustomerPreloader } from '../../features/customer';
 import { MANAGER_ROLES } from '../../runtime';
 import { CustomerActivityScreen } from './CustomerActivityScreen';
 import { CustomerDetailScreen } from './CustomerDetailScreen';
@@ -30,5 +31,8 @@ export const customersArea = {
       route: 'Customers',
       modules,
     },
+  ],
+  sections: [
+    { slot: 'projectPreload', key: 'customer', order: 10, modules, Component: ProjectCustomerPreloader },
   ],
 };

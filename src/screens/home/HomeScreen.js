@@ -1,5 +1,6 @@
+import { PreloadContext } from '../../api';
 import { LoadingPlaceholder, Screen, ScreenScroll, SectionSlot } from '../../components';
-import { GreetingBar, useHome } from '../../features/home';
+import { GreetingBar, HomeShortcuts, useHome } from '../../features/home';
 import { useIsOnline } from '../../offline';
 
 /** The sections are drawn before `home` has loaded too, so that scanning never waits for the server. */
@@ -11,8 +12,10 @@ export function HomeScreen() {
     <Screen appBar={<GreetingBar home={home} />} query={query} subject="Home">
       <ScreenScroll query={query}>
         <SectionSlot name="home" home={home} />
+        <HomeShortcuts />
         {!home && <LoadingPlaceholder count={2} isStalled={Boolean(query.error) || !isOnline} />}
       </ScreenScroll>
+      <PreloadContext value={true}>{home && <SectionSlot name="preload" home={home} />}</PreloadContext>
     </Screen>
   );
 }

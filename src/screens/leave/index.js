@@ -1,4 +1,4 @@
-import { HolidaysSection, MemberLeaveSection } from '../../features/leave';
+import { HolidaysSection, LeavePreloader, MemberLeaveSection } from '../../features/leave';
 import { formatDateAs, toLocalDate } from '../../lib/dates';
 import { ADMIN_ROLES, MANAGER_ROLES } from '../../runtime';
 import { LeaveRequestDetailScreen } from './LeaveRequestDetailScreen';
@@ -50,5 +50,6 @@ export const leaveArea = {
   sections: [
     { slot: 'company', key: 'holidays', order: 10, modules, roles: ADMIN_ROLES, Component: HolidaysSection },
     { slot: 'member', key: 'leave', order: 20, modules, roles: ADMIN_ROLES, Component: MemberLeaveSection },
+    { slot: 'preload', key: 'leave', order: 40, modules, Component: LeavePreloader },
   ],
 };

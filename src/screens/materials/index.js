@@ -1,4 +1,4 @@
-import { OfflineStockLoader, ProjectMaterialsSection } from '../../features/inventory';
+import { MaterialPreloader, MaterialUsagePreloader, ProjectMaterialsSection } from '../../features/inventory';
 import { formatNumber } from '../../lib/numbers';
 import { MANAGER_ROLES } from '../../runtime';
 import { BarcodeCaptureScreen } from './BarcodeCaptureScreen';
@@ -64,6 +64,7 @@ export const materialsArea = {
   ],
   sections: [
     { slot: 'project', key: 'materialsUsed', order: 20, modules, Component: ProjectMaterialsSection },
-    { slot: 'root', key: 'offlineStock', order: 30, modules, Component: OfflineStockLoader },
+    { slot: 'preload', key: 'materials', order: 60, modules, Component: MaterialPreloader },
+    { slot: 'projectPreload', key: 'materialsUsed', order: 30, modules, Component: MaterialUsagePreloader },
   ],
 };

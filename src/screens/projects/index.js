@@ -1,4 +1,4 @@
-import { CustomerProjects, getOverdueTile, HomeTasks } from '../../features/project';
+import { CustomerProjects, getOverdueTile, HomeTasks, TaskPreloader } from '../../features/project';
 import { MANAGER_ROLES } from '../../runtime';
 import { AllTasksScreen } from './AllTasksScreen';
 import { ProjectDetailScreen } from './ProjectDetailScreen';
@@ -25,5 +25,6 @@ export const projectsArea = {
   sections: [
     { slot: 'home', key: 'tasks', order: 60, modules, Component: HomeTasks },
     { slot: 'customer', key: 'projects', order: 10, modules, Component: CustomerProjects },
+    { slot: 'preload', key: 'tasks', order: 30, modules, Component: TaskPreloader },
   ],
 };

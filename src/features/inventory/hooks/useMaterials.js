@@ -14,13 +14,13 @@ const matchesMaterial = (material, { search }) => matchesSearch(search, [materia
  * The materials and their `summary`. A catalogue that fits the phone is loaded whole, and its summary
  * then includes the waiting changes; a larger one is loaded page by page.
  */
-export function useMaterials({ isEnabled = true } = {}) {
-  const { data: serverSummary, error: summaryError } = useApiQuery({ ...STOCK_SUMMARY, isEnabled });
+export function useMaterials() {
+  const { data: serverSummary, error: summaryError } = useApiQuery(STOCK_SUMMARY);
   const list = useRecordList({
     ...MATERIALS,
     compare: compareMaterials,
     loadsAllPages: serverSummary?.materialCount <= MAX_OFFLINE_MATERIAL_COUNT,
-    isEnabled: Boolean(serverSummary || summaryError) && isEnabled,
+    isEnabled: Boolean(serverSummary || summaryError),
   });
   const { items, hasMore } = list;
   const summary = useMemo(

@@ -1,0 +1,6 @@
+import { useAssets } from '../hooks/useAssets';
+
+export function AssetPreloader() {
+  useAssets();
+  return null;
+}
