@@ -1,6 +1,5 @@
-const { readFile } = require('node:fs/promises');
-
 const { test, expect, addMember, callApi, createAdmin } = require('./support');
+const { shareCsv } = require('./support/csv');
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -35,18 +34,6 @@ async function createCompanyWithHours() {
     });
   }
   return { admin, marcus };
-}
-
-/** Taps the button `name`, and returns the cells of the file that it shares. */
-async function shareCsv(device, name) {
-  const [download] = await Promise.all([device.page.waitForEvent('download'), device.tap(name)]);
-  const content = await readFile(await download.path(), 'utf8');
-  expect(content[0]).toBe('\uFEFF');
-  return content
-    .slice(1)
-    .trimEnd()
-    .split('\r\n')
-    .map((line) => line.split(','));
 }
 
 test('hours per project agree with the shared file', async ({ openDevice }) => {
