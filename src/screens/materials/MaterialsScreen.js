@@ -57,7 +57,7 @@ export function MaterialsScreen({ navigation }) {
       title="No materials yet — add one"
       text="Track what is in stock, what gets used and what runs low."
       action={{ label: 'Create first material', icon: 'add', onPress: openForm }}
-      secondaryAction={{ label: 'Import from a spreadsheet', onPress: openImport }}
+      secondaryAction={{ label: 'Import from a file', icon: 'document-attach', onPress: openImport }}
     />
   ) : (
     <StateView
@@ -92,7 +92,7 @@ export function MaterialsScreen({ navigation }) {
         title="Add materials"
         actions={[
           { label: 'New material', icon: 'add', onPress: openForm },
-          { label: 'Import from a spreadsheet', icon: 'document-text', onPress: openImport },
+          { label: 'Import from a file', icon: 'document-attach', onPress: openImport },
         ]}
       />
       {logFlow.key > 0 && <LogUsageFlow key={logFlow.key} {...logFlow.props} />}

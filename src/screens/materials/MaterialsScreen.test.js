@@ -62,7 +62,7 @@ test('the empty list offers a manager the form and the import', async () => {
   await renderApp(await createStockPhone([], { role: 'manager' }), 'Materials');
 
   expect(await screen.findByLabelText('Create first material')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Import from a spreadsheet')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Import from a file')).toBeOnTheScreen();
 });
 
 test('a UPC barcode that iOS reads with a leading zero opens its material', async () => {
