@@ -57,6 +57,7 @@ export function createFakeServices(api) {
     linking: createMocks('openSettings', 'openUrl'),
     locale: { getTimeZone: () => 'Europe/Berlin', getCurrency: () => 'EUR', getDecimalSeparator: () => '.' },
     network: createNetwork(),
+    screenReader: { useIsEnabled: () => false },
     secureStore: createSecureStore(),
     sharing: createMocks('shareFile', 'shareText'),
   };

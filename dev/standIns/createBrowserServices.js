@@ -42,6 +42,8 @@ export function createBrowserServices(apiUrl) {
     linking,
     locale,
     network,
+    // A browser does not reveal whether a screen reader is on.
+    screenReader: { useIsEnabled: () => false },
     secureStore,
     sharing,
   };

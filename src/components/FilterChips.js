@@ -1,4 +1,5 @@
-import { ScrollView } from 'react-native';
+// In a sheet on Android, the sheet's drag gesture would cancel React Native's own ScrollView.
+import { ScrollView } from 'react-native-gesture-handler';
 
 import { formatNumber } from '../lib/numbers';
 import { makeStyles, radius, SCREEN_MARGIN, useTheme } from '../theme';

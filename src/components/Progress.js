@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
 import { durations, radius, useTheme } from '../theme';
@@ -22,10 +22,11 @@ export function LinearProgress({ value, tone = 'primary', label, style }) {
     width: `${fraction * 100}%`,
     backgroundColor: theme.tones[tone].graphic,
     transitionProperty: 'width',
-    transitionDuration: durations.progress,
+    transitionDuration: useReducedMotion() ? 0 : durations.progress,
   };
   return (
     <View
+      accessible
       {...getAccessibilityProps(fraction, label)}
       style={[styles.bar, { backgroundColor: theme.colorSurfaceMuted }, style]}
     >

@@ -44,6 +44,7 @@ export { ConfirmSheet, DiscardSheet } from './sheets/ConfirmSheet';
 export { MenuSheet } from './sheets/MenuSheet';
 export { ModalSheet } from './sheets/ModalSheet';
 export { PickerSheet } from './sheets/PickerSheet';
+export { SheetProvider } from './sheets/SheetProvider';
 export { useSheet } from './sheets/useSheet';
 export { SlidingPill } from './SlidingPill';
 export { Row, Stack } from './Stack';

@@ -1,9 +1,9 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 
-import { AreasContext, SectionSlot } from '../components';
+import { AreasContext, SectionSlot, SheetProvider } from '../components';
 import { SessionProvider } from '../runtime/SessionContext';
 import { useServerSync } from '../runtime/useServerSync';
 import { AREAS } from '../screens/areas';
@@ -16,15 +16,18 @@ const Stack = createNativeStackNavigator();
 const ROUTES = AREAS.flatMap((area) => area.routes ?? []);
 
 // A modal is a card that slides up, because on iOS a native modal would cover sheets and toasts.
-const MODAL_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false };
+function getTransitionOptions({ isModal }, isMotionReduced) {
+  const animation = isModal ? 'slide_from_bottom' : 'default';
+  return { animation: isMotionReduced ? 'fade' : animation, gestureEnabled: !isModal };
+}
 
-function renderRoutes(authStatus) {
+function renderRoutes(authStatus, isMotionReduced) {
   return ROUTES.filter((route) => (route.authStatus ?? 'signedIn') === authStatus).map((route) => (
     <Stack.Screen
       key={route.name}
       name={route.name}
       component={route.Component}
-      options={route.isModal ? MODAL_OPTIONS : undefined}
+      options={getTransitionOptions(route, isMotionReduced)}
       layout={({ children }) =>
         authStatus === 'signedIn' ? <AccessGuard route={route}>{children}</AccessGuard> : children
       }
@@ -33,16 +36,17 @@ function renderRoutes(authStatus) {
 }
 
 function SignedInStack() {
+  const isMotionReduced = useReducedMotion();
   useServerSync();
   return (
     <AreasContext value={AREAS}>
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={MainTabs} />
-          {renderRoutes('signedIn')}
+          {renderRoutes('signedIn', isMotionReduced)}
         </Stack.Navigator>
         <SectionSlot name="root" />
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </AreasContext>
   );
 }
@@ -51,6 +55,7 @@ function SignedInStack() {
 export function RootNavigator({ initialState, onReady }) {
   const { status, member, company } = useSelector((state) => state.auth);
   const theme = useTheme();
+  const isMotionReduced = useReducedMotion();
   if (status === 'restoring') return null;
   return (
     <NavigationContainer
@@ -65,9 +70,11 @@ export function RootNavigator({ initialState, onReady }) {
           <SignedInStack />
         </SessionProvider>
       ) : (
-        <BottomSheetModalProvider>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>{renderRoutes(status)}</Stack.Navigator>
-        </BottomSheetModalProvider>
+        <SheetProvider>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            {renderRoutes(status, isMotionReduced)}
+          </Stack.Navigator>
+        </SheetProvider>
       )}
     </NavigationContainer>
   );

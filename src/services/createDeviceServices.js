@@ -7,6 +7,7 @@ import { haptics } from './haptics';
 import { linking } from './linking';
 import { locale } from './locale';
 import { createNetwork } from './network';
+import { screenReader } from './screenReader';
 import { secureStore } from './secureStore';
 import { sharing } from './sharing';
 
@@ -24,6 +25,7 @@ export function createDeviceServices(apiUrl) {
     linking,
     locale,
     network: createNetwork(apiUrl),
+    screenReader,
     secureStore,
     sharing,
   };

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import Animated from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { makeStyles, radius } from '../../theme';
 import { RowGroup } from '../ListRow';
@@ -46,8 +46,9 @@ function PlaceholderCard() {
 /** Grey shapes for a first load: `shape` is `cards` or `rows`. They pulse until `isStalled`. */
 export function LoadingPlaceholder({ shape = 'cards', count = shape === 'cards' ? 3 : 5, isStalled }) {
   const indexes = Array.from({ length: count }, (_, index) => index);
+  const isStill = useReducedMotion() || isStalled;
   return (
-    <Animated.View accessible role="progressbar" aria-label="Loading" style={isStalled ? undefined : PULSE}>
+    <Animated.View accessible role="progressbar" aria-label="Loading" style={isStill ? undefined : PULSE}>
       {shape === 'cards' ? (
         <Stack>
           {indexes.map((index) => (

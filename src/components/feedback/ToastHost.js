@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import { getErrorMessage } from '../../api/ApiError';
+import { useServices } from '../../runtime';
 import { makeStyles, radius, SCREEN_MARGIN, useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -10,6 +11,8 @@ import { Row } from '../Stack';
 import { Touchable } from '../Touchable';
 
 const VISIBILITY_MS = 4000;
+/** Long enough to hear the message and then find its action. */
+const SCREEN_READER_VISIBILITY_MS = 15_000;
 const BOTTOM_BAR_CLEARANCE = 92;
 
 /** `action` is `{ label, onPress }`, such as Undo. */
@@ -49,13 +52,14 @@ function ToastMessage({ message, icon, action }) {
 const TOAST_CONFIG = { message: ({ isVisible, props }) => (isVisible ? <ToastMessage {...props} /> : null) };
 
 export function ToastHost() {
+  const isScreenReaderEnabled = useServices().screenReader.useIsEnabled();
   const bottomOffset = useSafeAreaInsets().bottom + BOTTOM_BAR_CLEARANCE;
   return (
     <Toast
       config={TOAST_CONFIG}
       position="bottom"
       bottomOffset={bottomOffset}
-      visibilityTime={VISIBILITY_MS}
+      visibilityTime={isScreenReaderEnabled ? SCREEN_READER_VISIBILITY_MS : VISIBILITY_MS}
     />
   );
 }

@@ -57,6 +57,7 @@ export function TextField({
         {icon && <Icon name={icon} color={theme.colorTextSecondary} />}
         <BareInput
           aria-label={label}
+          accessibilityHint={error}
           value={value ?? ''}
           onChangeText={onChange}
           onFocus={() => setIsFocused(true)}

@@ -6,7 +6,8 @@ import { useTheme } from '../../theme';
 
 /** Returns the `refreshControl` that reloads `query`, or undefined without a query. */
 export function usePullToRefresh(query) {
-  const color = useTheme().tones.primary.graphic;
+  const theme = useTheme();
+  const color = theme.tones.primary.graphic;
   const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
   if (!query) return undefined;
@@ -24,6 +25,7 @@ export function usePullToRefresh(query) {
       onRefresh={handleRefresh}
       tintColor={color}
       colors={[color]}
+      progressBackgroundColor={theme.colorSurfaceRaised}
     />
   );
 }

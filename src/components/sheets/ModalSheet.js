@@ -1,5 +1,5 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { createContext, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { BackHandler, Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +8,7 @@ import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { IconTile } from '../IconTile';
 import { Row, Stack } from '../Stack';
+import { useIsSheetCovered } from './SheetProvider';
 
 const MAX_HEIGHT_FRACTION = 0.9;
 const ANIMATION = { duration: durations.slide };
@@ -34,6 +35,15 @@ function SheetHeader({ icon, tone = 'primary', leading, title, subtitle, onClose
   );
 }
 
+// The library's own background and handle are stops for a screen reader that do nothing.
+function SheetBackground({ style }) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function SheetHandle() {
+  return <View style={useStyles().handle} />;
+}
+
 function PresentedSheet({
   isVisible,
   onClose,
@@ -46,12 +56,15 @@ function PresentedSheet({
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
   const sheetRef = useRef(null);
+  const isVisibleRef = useRef(isVisible);
+  const isCovered = useIsSheetCovered(isVisible);
   const handleBackPress = useEffectEvent(() => {
     onClose();
     return true;
   });
 
   useEffect(() => {
+    isVisibleRef.current = isVisible;
     Keyboard.dismiss();
     if (!isVisible) {
       sheetRef.current.dismiss();
@@ -61,6 +74,17 @@ function PresentedSheet({
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => subscription.remove();
   }, [isVisible]);
+
+  // The library leaves a sheet on the screen if its owner unmounts before the opening animation starts.
+  useLayoutEffect(() => {
+    const sheet = sheetRef.current;
+    return () => sheet.dismiss();
+  }, []);
+
+  // The library ignores `dismiss` until the sheet is measured, and then opens it.
+  function handleIndexChange(index) {
+    if (index >= 0 && !isVisibleRef.current) sheetRef.current?.dismiss();
+  }
 
   const renderBackdrop = (props) => (
     <BottomSheetBackdrop
@@ -87,8 +111,9 @@ function PresentedSheet({
       topInset={insets.top}
       animationConfigs={ANIMATION}
       backdropComponent={renderBackdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      onChange={handleIndexChange}
       onDismiss={onDismissed}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
@@ -96,6 +121,8 @@ function PresentedSheet({
           role="dialog"
           aria-modal
           aria-label={headerProps.title}
+          aria-hidden={isCovered}
+          onAccessibilityEscape={onClose}
           style={[styles.content, { paddingBottom: 16 + insets.bottom }]}
         >
           <IsInSheetContext value>
@@ -125,12 +152,15 @@ export function ModalSheet({ isVisible, onClose, ...props }) {
   const latestRef = useRef(null);
   useEffect(() => {
     latestRef.current = { count: presentation.count, isVisible, onClose };
+    return () => {
+      latestRef.current = null;
+    };
   });
   if (!presentation.isMounted) return null;
 
   // A sheet that reopens while it is still closing is a new presentation; the old one's end is ignored.
   function handleDismissed() {
-    if (latestRef.current.count !== presentation.count) return;
+    if (latestRef.current?.count !== presentation.count) return;
     setPresentation((current) => ({ ...current, isMounted: false }));
     if (latestRef.current.isVisible) latestRef.current.onClose();
   }
@@ -152,9 +182,16 @@ const useStyles = makeStyles((theme) => ({
     backgroundColor: theme.colorSurface,
     borderTopLeftRadius: radius.hero,
     borderTopRightRadius: radius.hero,
-    borderBottomLeftRadius: 0,
-    borderBottomRightRadius: 0,
+    pointerEvents: 'none',
   },
-  handle: { width: 40, height: 4, backgroundColor: theme.colorBorderStrong, opacity: 0.5 },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: 10,
+    borderRadius: radius.full,
+    backgroundColor: theme.colorBorderStrong,
+    opacity: 0.5,
+  },
   content: { gap: 16, paddingHorizontal: SCREEN_MARGIN },
 }));
