@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 /** "Online" means that the API answers. By default NetInfo would probe a Google host instead. */
 export function createNetwork(apiUrl) {
@@ -10,9 +11,18 @@ export function createNetwork(apiUrl) {
   });
   return {
     /** Calls `onChange(isOnline)` now and on every change. Returns the function that unsubscribes. */
-    subscribe: (onChange) =>
-      NetInfo.addEventListener((state) =>
+    subscribe(onChange) {
+      const unsubscribeNetInfo = NetInfo.addEventListener((state) =>
         onChange(state.isConnected !== false && state.isInternetReachable !== false),
-      ),
+      );
+      // iOS reports no change that happened while the app was in the background.
+      const appStateSubscription = AppState.addEventListener('change', (state) => {
+        if (state === 'active') NetInfo.refresh();
+      });
+      return () => {
+        unsubscribeNetInfo();
+        appStateSubscription.remove();
+      };
+    },
   };
 }
