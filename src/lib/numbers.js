@@ -17,12 +17,22 @@ export function parseDecimal(text, scale) {
 /** "1,240" or "7.5". */
 export const formatNumber = (value) => quantityFormat.format(Number(value));
 
+// On Hermes, each new `Intl.NumberFormat` creates a native formatter, which is too slow for every row.
+const moneyFormatsByKey = new Map();
+
+function getMoneyFormat(options) {
+  const key = JSON.stringify(options);
+  if (!moneyFormatsByKey.has(key))
+    moneyFormatsByKey.set(key, new Intl.NumberFormat(LOCALE, { style: 'currency', ...options }));
+  return moneyFormatsByKey.get(key);
+}
+
 /** "£27.83", or "£28" with `isRounded`. `maxDecimals` keeps the digits of a small price: "£0.035". */
 export function formatMoney(value, currency, { isRounded = false, maxDecimals } = {}) {
   const digits = isRounded
     ? { minimumFractionDigits: 0, maximumFractionDigits: 0 }
     : maxDecimals && { maximumFractionDigits: maxDecimals };
-  return new Intl.NumberFormat(LOCALE, { style: 'currency', currency, ...digits }).format(Number(value));
+  return getMoneyFormat({ currency, ...digits }).format(Number(value));
 }
 
 /** "1 day" or "3 days". */

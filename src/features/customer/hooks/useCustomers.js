@@ -43,13 +43,13 @@ export function useCustomers({ search, stage }) {
   const serverCounts = useApiQuery({ ...CUSTOMER_COUNTS, params: { search }, isEnabled: asksServer });
 
   const local = useMemo(() => {
-    if (!directory.items) return {};
+    if (asksServer || !directory.items) return {};
     const found = directory.items.filter((customer) => matchesCustomer(customer, { search }));
     return {
       items: found.filter((customer) => matchesCustomer(customer, { stage })),
       counts: countByStage(found),
     };
-  }, [directory.items, search, stage]);
+  }, [asksServer, directory.items, search, stage]);
 
   if (asksServer) return { ...serverList, counts: serverCounts.data };
   return {
