@@ -25,7 +25,7 @@ function SheetHeader({ icon, tone = 'primary', leading, title, subtitle, onClose
           {title}
         </AppText>
         {Boolean(subtitle) && (
-          <AppText variant="caption" isSecondary>
+          <AppText variant="caption" isSecondary numberOfLines={3}>
             {subtitle}
           </AppText>
         )}

@@ -94,7 +94,7 @@ export function SiteCodeView({ site, companyName, timeZone, closeLabel = 'Close'
       </Row>
       <ScrollView contentContainerStyle={styles.content}>
         <Stack gap={4}>
-          <AppText variant="titleLarge" role="heading" color={color} align="center">
+          <AppText variant="titleLarge" role="heading" color={color} align="center" numberOfLines={2}>
             {site.name}
           </AppText>
           <AppText weight={500} color={color} align="center">
