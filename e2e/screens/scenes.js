@@ -158,7 +158,7 @@ const DEMO_ROWS = [
   [
     'state-no-results',
     MANAGER,
-    ['Projects', fill('Search project or customer', 'Lighthouse'), waitForText('No match')],
+    ['More', 'Materials', fill('Search materials', 'Lighthouse'), waitForText('No match')],
   ],
   ...Object.entries({
     projects: ['Projects'],

@@ -17,7 +17,7 @@ export function MetricTile({ icon, tone, value, label, caption, onPress }) {
       </Row>
       <AppText variant="label">{label}</AppText>
       {Boolean(caption) && (
-        <AppText variant="caption" isSecondary numberOfLines={1}>
+        <AppText variant="caption" isSecondary numberOfLines={2}>
           {caption}
         </AppText>
       )}

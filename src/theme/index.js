@@ -10,4 +10,4 @@ export {
   SCREEN_MARGIN,
   TOUCH_TARGET_SIZE,
 } from './themes';
-export { FONT_ASSETS, FONT_FAMILIES, typography } from './typography';
+export { getNameVariant, FONT_ASSETS, FONT_FAMILIES, typography } from './typography';

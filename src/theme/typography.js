@@ -33,3 +33,8 @@ export const typography = {
   caption: createVariant(13, 18, 500, -0.1),
   captionSmall: createVariant(12, 16, 600),
 };
+
+const MAX_TITLE_LENGTH = 32;
+
+/** Returns the variant for a record's name on its detail screen, where a long name is shown in full. */
+export const getNameVariant = (name) => (name.length > MAX_TITLE_LENGTH ? 'heading' : 'title');

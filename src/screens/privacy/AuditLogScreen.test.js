@@ -25,5 +25,5 @@ test.each([
 test('a job’s entry is attributed to Shiftyard, in the company’s time zone', async () => {
   await openAuditLog({ memberId: null, entity: 'work_session', action: 'auto_close' });
 
-  expect(await screen.findByText('Shiftyard · Tue 2 Mar 2021, 00:30')).toBeOnTheScreen();
+  expect(await screen.findByText('Tue 2 Mar 2021, 00:30 · Shiftyard')).toBeOnTheScreen();
 });

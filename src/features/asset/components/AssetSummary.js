@@ -9,6 +9,7 @@ import {
 } from '../../../components';
 import { formatShortDate } from '../../../lib/dates';
 import { useToday } from '../../../runtime';
+import { getNameVariant } from '../../../theme';
 import { ASSET_KINDS } from '../lib/appearance';
 import { describeService } from '../lib/service';
 import { AssetTile } from './AssetTile';
@@ -35,7 +36,9 @@ export function AssetSummary({ asset }) {
         <Row gap={14}>
           <AssetTile kind={asset.kind} size={60} />
           <Stack gap={2} align="flex-start" isFlexible>
-            <AppText variant="title">{asset.name}</AppText>
+            <AppText variant={getNameVariant(asset.name)} style={{ maxWidth: '100%' }}>
+              {asset.name}
+            </AppText>
             <AppText isSecondary>
               {[ASSET_KINDS[asset.kind].label, asset.tag].filter(Boolean).join(' · ')}
             </AppText>

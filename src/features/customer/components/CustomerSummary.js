@@ -10,6 +10,7 @@ import {
   Stack,
   SurfaceCard,
 } from '../../../components';
+import { getNameVariant } from '../../../theme';
 import { useContactLinks } from '../hooks/useContactLinks';
 import { StageSteps } from './StageSteps';
 
@@ -23,7 +24,7 @@ export function CustomerSummary({ customer }) {
         <Row gap={14}>
           <InitialsAvatar id={id} name={name} size={60} isSquare />
           <Stack gap={2} isFlexible>
-            <AppText variant="title" role="heading">
+            <AppText variant={getNameVariant(name)} role="heading">
               {name}
             </AppText>
             {[phone, email, address].filter(Boolean).map((detail, index) => (

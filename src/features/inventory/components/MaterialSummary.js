@@ -1,6 +1,7 @@
 import { AppText, Icon, PendingSyncBadge, Row, Stack, SurfaceCard, ToneBadge } from '../../../components';
 import { formatMoney, formatNumber } from '../../../lib/numbers';
 import { useSession } from '../../../runtime';
+import { getNameVariant } from '../../../theme';
 import { getStockBadge, getUnitLabel } from '../lib/labels';
 import { getStockValue, UNIT_COST_SCALE } from '../lib/stock';
 import { StockBar } from './StockBar';
@@ -17,7 +18,7 @@ export function MaterialSummary({ material }) {
       <SurfaceCard>
         <Stack gap={8}>
           <Row gap={8} wraps justify="space-between">
-            <AppText variant="title" role="heading" style={{ flexShrink: 1 }}>
+            <AppText variant={getNameVariant(material.name)} role="heading" style={{ flexShrink: 1 }}>
               {material.name}
             </AppText>
             <Row gap={8}>

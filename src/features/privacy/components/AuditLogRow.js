@@ -11,7 +11,7 @@ export const AuditLogRow = memo(function AuditLogRow({ log, getMemberName, timeZ
   return (
     <ListRow
       title={title}
-      subtitle={`${actorName} · ${date}, ${formatTime(log.at, timeZone)}`}
+      subtitle={`${date}, ${formatTime(log.at, timeZone)} · ${actorName}`}
       leading={<IconTile icon={icon} tone={tone} />}
     />
   );

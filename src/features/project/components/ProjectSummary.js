@@ -12,7 +12,7 @@ import {
 } from '../../../components';
 import { countDaysBetween, formatDate } from '../../../lib/dates';
 import { formatCount, formatNumber } from '../../../lib/numbers';
-import { makeStyles } from '../../../theme';
+import { getNameVariant, makeStyles } from '../../../theme';
 import { countDaysLate, getProjectTone, isClosed } from '../lib/projects';
 import { ProjectBadge } from './ProjectBadge';
 
@@ -57,7 +57,7 @@ export function ProjectSummary({ project, today, onCustomerPress }) {
       <Row style={styles.main}>
         <Stack gap={4} align="flex-start" isFlexible>
           <ProjectBadge project={project} today={today} />
-          <AppText variant="title" role="heading" style={styles.name}>
+          <AppText variant={getNameVariant(name)} role="heading" style={styles.name}>
             {name}
           </AppText>
           <AppText variant="caption" isSecondary>

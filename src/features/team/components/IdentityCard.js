@@ -1,4 +1,5 @@
 import { AppText, InitialsAvatar, Row, Stack, SurfaceCard, ToneBadge } from '../../../components';
+import { getNameVariant } from '../../../theme';
 import { getMemberBadge } from '../lib/badges';
 
 export function IdentityCard({ member }) {
@@ -7,7 +8,9 @@ export function IdentityCard({ member }) {
       <Row gap={16}>
         <InitialsAvatar id={member.id} name={member.name} size={60} />
         <Stack gap={6} align="flex-start" isFlexible>
-          <AppText variant="title">{member.name}</AppText>
+          <AppText variant={getNameVariant(member.name)} style={{ maxWidth: '100%' }}>
+            {member.name}
+          </AppText>
           <ToneBadge {...getMemberBadge(member)} />
         </Stack>
       </Row>

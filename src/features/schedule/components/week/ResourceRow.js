@@ -11,7 +11,7 @@ import { describeEntry, ROW_HEIGHT, WeekBar } from './WeekBar';
 import { WeekCells } from './WeekCells';
 
 const MIN_LABEL_DAY_COUNT = 3;
-const NAME_STYLE = { marginTop: 2, lineHeight: 14, letterSpacing: -0.2 };
+const NAME_STYLE = { marginTop: 2, paddingHorizontal: 2, lineHeight: 14, letterSpacing: -0.2 };
 
 /** Hatches the days from `firstDayIndex` on, and names the reason after the last of `bars` if there is room. */
 function UnavailableDays({ label, firstDayIndex, bars, dayWidth }) {
