@@ -18,9 +18,10 @@ export class RecoveryBoundary extends Component {
     SplashScreen.hide();
   }
 
-  // Cached data may be what could not be drawn, so it is loaded again.
+  // Cached data may be what could not be drawn, so it is loaded again. Offline, it is all there is.
   handleRestart = () => {
-    this.context.queryClient.clear();
+    const { queryClient, store } = this.context;
+    if (store.getState().network.isOnline) queryClient.clear();
     this.setState({ hasFailed: false });
   };
 

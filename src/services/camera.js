@@ -12,12 +12,16 @@ const PRODUCT_BARCODE_TYPES = [
   'qr',
 ];
 
-/** Calls `onCode(text)` for every frame that shows a code, and reads none while `onCode` is undefined. */
-function Scanner({ onCode, isTorchOn, readsProductBarcodes, style }) {
+/**
+ * Calls `onCode(text)` for every frame that shows a code, and reads none while `onCode` is undefined.
+ * Calls `onError` if the camera does not start.
+ */
+function Scanner({ onCode, onError, isTorchOn, readsProductBarcodes, style }) {
   return (
     <CameraView
       style={style}
       facing="back"
+      onMountError={onError}
       enableTorch={isTorchOn}
       barcodeScannerSettings={{ barcodeTypes: readsProductBarcodes ? PRODUCT_BARCODE_TYPES : ['qr'] }}
       onBarcodeScanned={onCode && ((result) => onCode(result.data))}

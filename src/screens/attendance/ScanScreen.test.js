@@ -195,6 +195,15 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
+test('a camera that does not start can be tried again', async () => {
+  await openScanner(await createScanningPhone());
+
+  fireEvent(screen.getByTestId('scanner'), 'error');
+  fireEvent.press(await screen.findByText('Try again'));
+
+  expect(await screen.findByTestId('scanner')).toBeOnTheScreen();
+});
+
 test('the torch switches on', async () => {
   await openScanner(await createScanningPhone());
 

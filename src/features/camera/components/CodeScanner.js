@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { Screen, StateView } from '../../../components';
 import { useServices } from '../../../runtime';
 import { darkTheme, ThemeProvider } from '../../../theme';
@@ -15,11 +17,24 @@ import { Viewfinder } from './Viewfinder';
 export function CodeScanner({ permissionTitle, permissionText, ...viewfinderProps }) {
   const { linking } = useServices();
   const { permission, requestPermission } = useCameraAccess();
+  const [hasCameraFailed, setHasCameraFailed] = useState(false);
 
+  if (hasCameraFailed) {
+    return (
+      <Screen title={viewfinderProps.title} kind="close" hasSyncBanners={false}>
+        <StateView
+          icon="camera"
+          title="The camera didn’t start"
+          text="Close any other app that uses it, then try again."
+          action={{ label: 'Try again', icon: 'refresh', onPress: () => setHasCameraFailed(false) }}
+        />
+      </Screen>
+    );
+  }
   if (permission?.granted) {
     return (
       <ThemeProvider theme={darkTheme}>
-        <Viewfinder {...viewfinderProps} />
+        <Viewfinder {...viewfinderProps} onCameraError={() => setHasCameraFailed(true)} />
       </ThemeProvider>
     );
   }

@@ -42,6 +42,7 @@ export function Viewfinder({
   hasError,
   readsProductBarcodes,
   onCode,
+  onCameraError,
 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -64,6 +65,7 @@ export function Viewfinder({
           isTorchOn={isTorchOn}
           readsProductBarcodes={readsProductBarcodes}
           onCode={handleCode}
+          onError={onCameraError}
         />
       )}
       <View style={[styles.top, { paddingTop: insets.top }]}>
