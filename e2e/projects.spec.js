@@ -89,6 +89,20 @@ test('a task finished offline and a due date changed meanwhile both hold', async
     .toMatchObject({ status: 'done', dueDate: '2099-06-01' });
 });
 
+test('a project created offline opens without a loading error', async ({ openDevice }) => {
+  const device = await openDevice(await createAdmin());
+  await device.openTab('Projects');
+  await expect(device.getByText('No projects yet — add one')).toBeVisible();
+  await device.setOffline(true);
+
+  await device.tap('Create first project');
+  await device.fill('Name', 'Quayside');
+  await device.tap('Create project');
+
+  await expect(device.getByRole('button', 'Add task')).toBeVisible();
+  await expect(device.getByText(/^Couldn’t load/)).toHaveCount(0);
+});
+
 test('a project and its task, both created offline, survive a restart and are saved', async ({
   openDevice,
 }) => {

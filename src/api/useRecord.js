@@ -1,8 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useSelector } from 'react-redux';
 
-import { isWaiting } from '../offline/changeStatus';
 import { applyPatches } from '../offline/patches';
 import { usePatches } from '../offline/usePatches';
 import { useRuntime } from '../runtime/RuntimeContext';
@@ -17,14 +15,11 @@ export function useRecord({ entity, path, id, dependsOn = [], pollInterval }) {
   const { api } = useRuntime();
   const queryClient = useQueryClient();
   const patches = usePatches(entity);
-  const isUnsent = useSelector((state) =>
-    state.queue.some((change) => change.createdId === id && isWaiting(change)),
-  );
   const query = useScreenQuery({
     queryKey: getRecordKey(entity, id),
     queryFn: ({ signal }) => api.get(`${path}/${id}`, { signal }),
     meta: { entities: [entity, ...dependsOn] },
-    isEnabled: Boolean(id) && !isUnsent,
+    isEnabled: Boolean(id),
     pollInterval,
   });
 

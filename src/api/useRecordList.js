@@ -11,6 +11,7 @@ import { appendPage, syncList } from './recordPages';
 import { useScreenQuery } from './useScreenQuery';
 
 const PAGE_SIZE = 200;
+const NO_ITEMS = [];
 
 /**
  * Reads a list route: cached, kept current with `since`, and with the waiting changes applied.
@@ -72,7 +73,7 @@ export function useRecordList({
     if (nextCursor && !nextPage.isPending) nextPage.mutate({ listKey: queryKey, cursor: nextCursor });
   }
 
-  const storedItems = query.data?.items;
+  const storedItems = query.data?.items ?? (query.isUnsent ? NO_ITEMS : undefined);
   const paramsJson = JSON.stringify(params);
   const items = useMemo(() => {
     const filter = JSON.parse(paramsJson);

@@ -14,7 +14,7 @@ export function QueryBanner({ query, subject }) {
   const hasFailed = isOnline
     ? query.error && query.error.status !== 404
     : (query.items ?? query.data) === undefined;
-  if (!hasFailed) return null;
+  if (!hasFailed || query.isUnsent) return null;
 
   const cause = isOnline ? query.error.message : 'This isn’t on your phone yet.';
   return (

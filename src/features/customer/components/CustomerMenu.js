@@ -37,7 +37,7 @@ export function CustomerMenu({ customer, onEdit, onDeleted }) {
         icon="trash"
         title="Delete this customer?"
         subtitle={deleteSheet.value?.name}
-        text="Its contacts and activity are deleted too, for everyone. A customer with projects can’t be deleted."
+        text="Its contacts and activity are deleted too, for everyone."
         confirmLabel="Delete"
         isDestructive
         onConfirm={handleDelete}

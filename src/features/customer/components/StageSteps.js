@@ -33,7 +33,7 @@ export function StageSteps({ customer }) {
         icon="close-circle"
         title="Mark as lost?"
         subtitle={customer.name}
-        text="Contacts, activity and projects stay. You can change the stage again at any time."
+        text="Nothing is deleted. You can change the stage again at any time."
         confirmLabel="Mark as lost"
         isDestructive
         onConfirm={() => setStage(customer, 'lost')}

@@ -87,7 +87,7 @@ export function MaterialForm({ material: currentMaterial, scan, onScanPress }) {
         {...getDecimalProps(UNIT_COST_SCALE)}
         name="unitCost"
         label={`Unit cost (${company.currency})`}
-        hint={material ? 'Past project costs keep the old price.' : 'Employees never see costs.'}
+        hint={material ? 'Past usage keeps the old price.' : 'Employees never see costs.'}
       />
       <FormField
         form={form}
