@@ -3,7 +3,6 @@ package contracttest
 import (
 	"fmt"
 	"slices"
-	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -62,10 +61,9 @@ func (f *fixture) listIDs(limit int) (ids []string) {
 	return ids
 }
 
-// computeChecksums returns a checksum of the demo company's rows for each table, without ignoredColumns.
-func (f *fixture) computeChecksums(ignoredColumns ...string) map[string]string {
-	row := "to_jsonb(t) - '{" + strings.Join(ignoredColumns, ",") + "}'::text[]"
-	query := "SELECT coalesce(sum(hashtext((" + row + ")::text)), 0)::text FROM %s t WHERE %s = ?"
+// computeChecksums returns a checksum of the demo company's rows for each table.
+func (f *fixture) computeChecksums() map[string]string {
+	const query = "SELECT coalesce(sum(hashtext(t::text)), 0)::text FROM %s t WHERE %s = ?"
 	checksums := map[string]string{"companies": f.queryTexts(fmt.Sprintf(query, "companies", "id"), demo.CompanyID)[0]}
 	for _, table := range f.tables {
 		checksums[table] = f.queryTexts(fmt.Sprintf(query, table, "company_id"), demo.CompanyID)[0]

@@ -31,7 +31,7 @@ func createTask(ctx context.Context, store *database.Store, body api.TaskCreate)
 		}
 		if replay != nil {
 			task = *replay
-			return markProjectChanged(tx, task.ProjectID)
+			return nil
 		}
 		if err := edit.RefuseDeleted(tx, "tasks", body.ID); err != nil {
 			return err
@@ -103,8 +103,6 @@ func updateTask(ctx context.Context, store *database.Store, id uuid.UUID, body a
 		}
 		if merge.HasChanges() {
 			err = saveTask(tx, merge, &task)
-		} else {
-			err = markProjectChanged(tx, task.ProjectID)
 		}
 		response = task.toAPI()
 		response.OverwroteEdit = merge.OverwroteEdit()
@@ -165,16 +163,6 @@ func deleteTask(ctx context.Context, store *database.Store, id uuid.UUID) error 
 func recordTaskChange(tx *gorm.DB, action string, taskID uuid.UUID) error {
 	database.AnnounceChange(tx, Entity)
 	return audit.Record(tx, action, TaskEntity, taskID)
-}
-
-// markProjectChanged is for a task write that had no effect. Its sender has cached an estimate of the
-// project's progress, which only a response to since can correct.
-func markProjectChanged(tx *gorm.DB, projectID uuid.UUID) error {
-	const query = `UPDATE projects SET changed_at = clock_timestamp() WHERE company_id = @company_id AND id = @id`
-	if err := database.Exec(tx, query, database.Args{"id": projectID}).Error; err != nil {
-		return fmt.Errorf("mark project %s as changed: %w", projectID, err)
-	}
-	return nil
 }
 
 func checkProjectAcceptsTasks(tx *gorm.DB, projectID uuid.UUID) error {
