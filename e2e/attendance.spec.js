@@ -67,7 +67,7 @@ test('check 5: a scan in airplane mode is saved with its original time', async (
   await phone.setOffline(true);
   const beforeScan = Date.now();
   await scanLiveCode(phone, gate, 'Scan to clock in');
-  await expect(phone.getByText('Saved on this phone')).toBeVisible();
+  await expect(phone.getByText('Saved on this phone', { exact: true })).toBeVisible();
   const afterScan = Date.now();
   await phone.restart();
   await expect(phone.getByText('1 change waiting')).toBeVisible();

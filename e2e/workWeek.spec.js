@@ -83,7 +83,7 @@ test('a company goes from sign-up to payroll, with an employee who works offline
 
   await test.step('the employee works offline on screens that were never opened', async () => {
     await scanLiveCode(employee, admin, 'Scan to clock in');
-    await expect(employee.getByText('Saved on this phone').first()).toBeVisible();
+    await expect(employee.getByText('Saved on this phone', { exact: true }).first()).toBeVisible();
     await employee.tap('Done');
     await employee.openTab('Calendar');
     await expect(employee.getByRole('button', /Riverside/).first()).toBeVisible();
